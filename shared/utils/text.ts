@@ -1,0 +1,13 @@
+/** Counts Unicode code points, the unit in which the server measures every length limit. */
+export function countCodePoints(text: string): number {
+  return [...text].length;
+}
+
+export function truncateCodePoints(text: string, maxLength: number): string {
+  return [...text].slice(0, maxLength).join('');
+}
+
+/** Formats a count with its noun, such as "1 plan" or "4 people". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
