@@ -1,0 +1,107 @@
+import { formatCount } from '@/shared/utils/text';
+
+import type { Household, Plan } from './plan';
+import { hasKitLabel, joinParts } from './plan-summary';
+
+export interface ChecklistTask {
+  /** Stable across plan edits, because ticks are stored under it. */
+  id: string;
+  label: string;
+  detail?: string | null;
+}
+
+export interface Checklist {
+  title: string;
+  note?: string;
+  tasks: ChecklistTask[];
+}
+
+const CLOTHING_TASK: ChecklistTask = {
+  id: 'clothing',
+  label: 'Cover up in cotton or wool',
+  detail: 'Long sleeves, long trousers and leather boots',
+};
+const OUTDOOR_ITEMS_TASK: ChecklistTask = {
+  id: 'outdoorItems',
+  label: 'Move mats and outdoor furniture',
+};
+
+function buildKitTask({ trigger }: Plan, label: string): ChecklistTask {
+  const unpackedLabels = joinParts(
+    trigger.kitItems.filter((item) => hasKitLabel(item) && !item.packed).map((item) => item.label),
+    ', ',
+  );
+  return { id: 'kit', label, detail: unpackedLabels && `Not packed yet: ${unpackedLabels}` };
+}
+
+function buildPetTasks({ pets, animalPlan }: Household): ChecklistTask[] {
+  if (!pets) {
+    return [];
+  }
+  const restraints = pets === 1 ? 'a lead or carrier' : 'leads or carriers';
+  return [{ id: 'pets', label: `${formatCount(pets, 'pet')}, with ${restraints}`, detail: animalPlan }];
+}
+
+function buildExtraHelpTasks({ specialNeeds }: Household): ChecklistTask[] {
+  if (!specialNeeds) {
+    return [];
+  }
+  const people = formatCount(specialNeeds, 'person who needs', 'people who need');
+  return [{ id: 'extraHelp', label: `Supplies for ${people} extra help` }];
+}
+
+function buildHeadCountTasks({ people }: Household): ChecklistTask[] {
+  return people && people > 1 ? [{ id: 'headCount', label: `All ${people} people accounted for` }] : [];
+}
+
+function buildLivestockChecklists({ livestock, animalPlan }: Household): Checklist[] {
+  if (!livestock) {
+    return [];
+  }
+  const tasks = [
+    { id: 'stockPaddock', label: 'Move stock to a large, bare paddock with water', detail: animalPlan },
+    { id: 'stockGates', label: 'Open internal gates', detail: 'Never let animals onto a road' },
+    { id: 'stockRugs', label: 'Take off rugs and synthetic halters' },
+  ];
+  return [{ title: 'The day before', note: 'Once a fire is near, it’s too late to move stock.', tasks }];
+}
+
+export function buildLeavingChecklists(plan: Plan): Checklist[] {
+  const { household, scenario } = plan;
+  const propertyTasks =
+    scenario === 'Travelling' ? [] : [{ id: 'gas', label: 'Turn off the gas' }, OUTDOOR_ITEMS_TASK];
+  const tasks = [
+    buildKitTask(plan, 'Emergency kit'),
+    { id: 'medicines', label: 'Medicines and scripts' },
+    ...buildExtraHelpTasks(household),
+    ...buildPetTasks(household),
+    { id: 'essentials', label: 'Phone, charger, cards and ID' },
+    CLOTHING_TASK,
+    ...propertyTasks,
+    ...buildHeadCountTasks(household),
+  ];
+  return [...buildLivestockChecklists(household), { title: 'Before you go', tasks }];
+}
+
+export function buildDefendingChecklists(plan: Plan): Checklist[] {
+  const preparationTasks = [
+    CLOTHING_TASK,
+    { id: 'pump', label: 'Pump fuelled and hoses connected' },
+    { id: 'tools', label: 'Ladder, buckets, mops and shovels ready' },
+    OUTDOOR_ITEMS_TASK,
+    ...buildPetTasks(plan.household),
+    buildKitTask(plan, 'Emergency kit ready, in case you leave'),
+  ];
+  const arrivalTasks = [
+    { id: 'closeUp', label: 'Close doors, windows and vents', detail: 'Turn off the cooling' },
+    { id: 'goInside', label: 'Get inside before the fire arrives', detail: 'Never stand on the roof' },
+    ...buildHeadCountTasks(plan.household),
+    { id: 'water', label: 'Keep drinking water' },
+    { id: 'embers', label: 'Check for embers, in the roof too', detail: 'They can start fires for hours' },
+  ];
+  return [
+    ...buildLivestockChecklists(plan.household),
+    { title: 'Get ready to defend', note: 'Don’t expect a fire truck.', tasks: preparationTasks },
+    { title: 'If a fire comes', tasks: arrivalTasks },
+  ];
+}

@@ -1,0 +1,113 @@
+import { getEffectiveDecision } from './eligibility';
+import { isValidPhone } from './phone';
+import { getNamedDestinations, type Plan, type WizardStep } from './plan';
+import { classifyTrigger, type TriggerTiming } from './trigger-check';
+
+export interface PlanAdvice {
+  id: string;
+  step: WizardStep;
+  title: string;
+  detail: string;
+}
+
+interface PlanCheckRule extends PlanAdvice {
+  appliesTo(plan: Plan): boolean;
+}
+
+/** South Australia's "Bushfire Safer Place" is a valid destination, so it must not match. */
+const LAST_RESORT_PATTERN =
+  /\b((neighbou?rhood|nearby)\s+safer?\s+place|nsp|last[\s-]+resort|fire\s+refuge|bunker|(the|our|back|ploughed)\s+(dam|paddock))\b/i;
+
+function isDefending(plan: Plan): boolean {
+  return getEffectiveDecision(plan) === 'StayAndDefend';
+}
+
+function hasTriggerTiming({ trigger }: Plan, timing: TriggerTiming): boolean {
+  return trigger.leaveWhen !== null && classifyTrigger(trigger.leaveWhen) === timing;
+}
+
+/** In display order: risks to life first, then omissions. */
+const RULES: PlanCheckRule[] = [
+  {
+    id: 'lateTrigger',
+    step: 6,
+    title: 'Your trigger may be too late',
+    detail: 'Don’t wait to see a fire or to be told. Go by the fire danger rating.',
+    appliesTo: (plan) => hasTriggerTiming(plan, 'late'),
+  },
+  {
+    id: 'vagueTrigger',
+    step: 6,
+    title: 'Check that your trigger is early enough',
+    detail: 'A fire danger rating tells you the day before, while there’s still time.',
+    appliesTo: (plan) => hasTriggerTiming(plan, 'vague'),
+  },
+  {
+    id: 'lastResortDestination',
+    step: 6,
+    title: 'One of your places is a last resort',
+    detail: 'Keep it as your backup. Plan to go to family, friends or a large town.',
+    appliesTo: (plan) => getNamedDestinations(plan).some(({ name }) => LAST_RESORT_PATTERN.test(name)),
+  },
+  {
+    id: 'loneDefender',
+    step: 5,
+    title: 'One person can’t defend alone',
+    detail: 'It takes at least two fit adults. Plan to leave early.',
+    appliesTo: (plan) => isDefending(plan) && plan.household.people === 1,
+  },
+  {
+    id: 'defendingWhileTravelling',
+    step: 5,
+    title: 'Don’t plan to defend while travelling',
+    detail: 'You may not have the water or equipment. Plan to leave early.',
+    appliesTo: (plan) => isDefending(plan) && plan.scenario === 'Travelling',
+  },
+  {
+    id: 'singleDestination',
+    step: 6,
+    title: 'Add a second place to go',
+    detail: 'The way to your first may be closed.',
+    appliesTo: (plan) => getNamedDestinations(plan).length === 1,
+  },
+  {
+    id: 'missingRoute',
+    step: 6,
+    title: 'Add a route for each place',
+    detail: 'Write down the roads, in case maps don’t load.',
+    appliesTo: (plan) => getNamedDestinations(plan).some(({ route }) => route.trim() === ''),
+  },
+  {
+    id: 'missingTransport',
+    step: 6,
+    title: 'Say how everyone will leave',
+    detail: 'Arrange a lift for anyone without a car.',
+    appliesTo: ({ trigger }) => !trigger.transportPlan,
+  },
+  {
+    id: 'missingBackupShelter',
+    step: 6,
+    title: 'Choose a backup shelter',
+    detail: 'Know where you’d go if it’s too late to leave.',
+    appliesTo: ({ trigger }) => !trigger.backupShelter,
+  },
+  {
+    id: 'missingAnimalPlan',
+    step: 3,
+    title: 'Make a plan for your animals',
+    detail: 'Arrange now where they will go.',
+    appliesTo: ({ household }) => Boolean(household.pets || household.livestock) && !household.animalPlan,
+  },
+  {
+    id: 'missingContact',
+    step: 6,
+    title: 'Add someone to call',
+    detail: 'Someone should know where you’re going.',
+    appliesTo: ({ contacts }) => !contacts.some(({ phone }) => isValidPhone(phone)),
+  },
+];
+
+/** Returns advice on the weak points of `plan`. It never affects the plan's status. */
+export function checkPlan(plan: Plan): PlanAdvice[] {
+  return RULES.filter((rule) => rule.appliesTo(plan));
+}
