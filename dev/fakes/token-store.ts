@@ -1,0 +1,21 @@
+import type { TokenStore } from '@/shared/types/token-store';
+
+export interface FakeTokenStore extends TokenStore {
+  token: string | null;
+}
+
+export function createFakeTokenStore(): FakeTokenStore {
+  const tokenStore: FakeTokenStore = {
+    token: null,
+    getToken: () => Promise.resolve(tokenStore.token),
+    setToken(token) {
+      tokenStore.token = token;
+      return Promise.resolve();
+    },
+    clearToken() {
+      tokenStore.token = null;
+      return Promise.resolve();
+    },
+  };
+  return tokenStore;
+}
