@@ -16,7 +16,7 @@ export type RootStackParamList = {
   PlanDetail: { planId: string };
   RecentlyDeleted: undefined;
   ActionMode: { planId: string; isPractice?: boolean };
-  Shelter: { planId?: string } | undefined;
+  Shelter: { planId?: string; isPractice?: boolean } | undefined;
   SendToFamily: { planId: string };
   ShareStatus: { planId: string };
   ConflictReview: { planId: string };
