@@ -87,7 +87,11 @@ export function createDefendPlan(overrides: Partial<Plan> = {}): Plan {
       notes: null,
       animalPlan: 'The cattle go to the bare paddock by the dam.',
     },
-    assessment: { mobilityOk: true, trainedDefender: true, prepItems: Array<boolean>(8).fill(true) },
+    assessment: {
+      mobilityOk: true,
+      trainedDefender: true,
+      prepItems: Array<boolean>(8).fill(true),
+    },
     trigger: { ...plan.trigger, leaveWhen: 'Tomorrow’s fire danger is Catastrophic.' },
     ...overrides,
   };

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import FlashMessage, { hideMessage } from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MIN_TARGET_SIZE, RADII, SPACING } from '../constants/layout';
+import { createThemedStyles } from '../hooks/useTheme';
+import type { AppMessage } from '../utils/messages';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { PressableFade } from './PressableFade';
+
+/** Clears the tab bar or a screen's footer, so that a message never covers the primary action. */
+const BOTTOM_OFFSET = 88;
+
+/** Displays what `showMessage` and `showErrorMessage` send. */
+export function MessageHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <FlashMessage
+      position={{ bottom: insets.bottom + BOTTOM_OFFSET, left: 0, right: 0 }}
+      animated={!isMotionReduced}
+      animationDuration={160}
+      MessageComponent={MessageCard}
+    />
+  );
+}
+
+function MessageCard({ message }: { message: AppMessage }): ReactElement {
+  const styles = useStyles();
+  const { action } = message;
+  return (
+    <View role="alert" style={styles.card}>
+      <Icon name={message.type === 'danger' ? 'alert-circle' : 'check'} color="background" />
+      <AppText weight="medium" color="background" style={styles.text}>
+        {message.message}
+      </AppText>
+      {action && (
+        <PressableFade
+          onPress={() => {
+            hideMessage();
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <AppText weight="bold" color="accentContainer">
+            {action.label}
+          </AppText>
+        </PressableFade>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginHorizontal: SPACING.gutter,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.banner,
+    backgroundColor: colors.text,
+  },
+  text: { flex: 1, paddingVertical: SPACING.lg },
+  action: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+}));

@@ -1,0 +1,32 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const SetOpenSheetCountContext = createContext<(update: (count: number) => number) => void>(
+  () => undefined,
+);
+
+/** Draws sheets over `children`, and hides `children` from screen readers while one is open. */
+export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+  const [openSheetCount, setOpenSheetCount] = useState(0);
+  return (
+    <SetOpenSheetCountContext value={setOpenSheetCount}>
+      <BottomSheetModalProvider>
+        <View aria-hidden={openSheetCount > 0} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+      </BottomSheetModalProvider>
+    </SetOpenSheetCountContext>
+  );
+}
+
+/** Counts the calling component as an open sheet for as long as it is mounted. */
+export function useRegisterOpenSheet(): void {
+  const setOpenSheetCount = use(SetOpenSheetCountContext);
+  useEffect(() => {
+    setOpenSheetCount((count) => count + 1);
+    return () => setOpenSheetCount((count) => count - 1);
+  }, [setOpenSheetCount]);
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });
