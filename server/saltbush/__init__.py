@@ -1,0 +1,1 @@
+"""The Saltbush API server."""

@@ -1,0 +1,7 @@
+from flask_openapi3 import OpenAPI
+
+from saltbush.accounts.routes import blueprint
+
+
+def register_feature(app: OpenAPI) -> None:
+    app.register_api(blueprint)

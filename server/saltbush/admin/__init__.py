@@ -1,0 +1,1 @@
+"""The content admin for editors."""

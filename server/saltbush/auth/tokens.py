@@ -1,0 +1,35 @@
+"""Signs and verifies the JWTs."""
+
+from datetime import datetime
+from typing import NamedTuple
+
+import jwt
+
+from saltbush.auth.errors import InvalidTokenError
+from saltbush.config import get_settings
+
+ALGORITHM = "HS256"
+
+
+class TokenClaims(NamedTuple):
+    auth_id: str
+    session_id: str
+
+
+def encode_token(claims: TokenClaims, issued_at: datetime, expires_at: datetime) -> str:
+    payload = {"sub": claims.auth_id, "sid": claims.session_id, "iat": issued_at, "exp": expires_at}
+    return jwt.encode(payload, get_settings().jwt_secret.get_secret_value(), ALGORITHM)
+
+
+def decode_token(token: str) -> TokenClaims:
+    try:
+        payload = jwt.decode(
+            token,
+            get_settings().jwt_secret.get_secret_value(),
+            algorithms=[ALGORITHM],
+            # An instance whose clock is a little behind must accept another's new token.
+            options={"require": ["sub", "sid", "exp"], "verify_iat": False},
+        )
+    except (jwt.InvalidTokenError, UnicodeError) as error:
+        raise InvalidTokenError from error
+    return TokenClaims(auth_id=payload["sub"], session_id=payload["sid"])

@@ -1,0 +1,1 @@
+"""Seasonal reminders and articles."""

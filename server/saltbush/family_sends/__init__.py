@@ -1,0 +1,1 @@
+"""Emailing a plan to family members."""

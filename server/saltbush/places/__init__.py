@@ -1,0 +1,1 @@
+"""Town and suburb search on bundled data."""

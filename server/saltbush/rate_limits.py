@@ -1,0 +1,34 @@
+"""The per-IP limit on sign-in. The per-address limits live in PostgreSQL; see auth.codes."""
+
+from datetime import timedelta
+from time import time
+
+from flask import Flask
+from flask_limiter import Limiter, RequestLimit
+from flask_limiter.util import get_remote_address
+
+from saltbush.config import Settings, get_settings
+from saltbush.errors import RateLimitedError
+from saltbush.redis_options import REDIS_TIMEOUTS
+
+limiter = Limiter(get_remote_address)
+
+
+def init_rate_limits(app: Flask, settings: Settings) -> None:
+    app.config.update(
+        RATELIMIT_STORAGE_URI=settings.redis_url,
+        RATELIMIT_STORAGE_OPTIONS=REDIS_TIMEOUTS,
+        RATELIMIT_KEY_PREFIX=settings.redis_namespace,
+        # While Redis is down, each process counts for itself and sign-in keeps working.
+        RATELIMIT_IN_MEMORY_FALLBACK_ENABLED=True,
+    )
+    limiter.init_app(app)
+
+
+def _raise_rate_limited(limit: RequestLimit) -> None:
+    raise RateLimitedError(timedelta(seconds=limit.reset_at - time()))
+
+
+limit_sign_in_by_ip = limiter.shared_limit(
+    lambda: get_settings().sign_in_ip_rate_limit, scope="sign-in", on_breach=_raise_rate_limited
+)
