@@ -11,6 +11,8 @@ export interface EmailInput {
 
 /** Room for an address and a display name. Longer input is refused without parsing. */
 const MAX_INPUT_LENGTH = LIMITS.length.email * 2;
+/** RFC 6532 parsing admits any script in the name, but the server mails only ASCII mailboxes. */
+const DELIVERABLE_LOCAL_PART = /^[!-~]+$/;
 
 /** Parses a typed address or a pasted `Name <address>`. Returns null for anything else. */
 export function parseEmailInput(text: string): EmailInput | null {
@@ -24,6 +26,7 @@ export function parseEmailInput(text: string): EmailInput | null {
     commaInDisplayName: true,
   });
   if (mailbox?.type !== 'mailbox' || mailbox.address.length > LIMITS.length.email) return null;
+  if (!DELIVERABLE_LOCAL_PART.test(mailbox.local)) return null;
   return { address: mailbox.address.toLowerCase(), name: mailbox.name };
 }
 

@@ -39,6 +39,7 @@ describe('getEmailError', () => {
     ['nan@example.com, pop@example.com', 'Enter one email address, with one @.'],
     ['nan smith@example.com', 'An email address can’t have spaces.'],
     ['nan@example', 'Check the email address. It should look like name@example.com.'],
+    ['nän@example.com', 'Check the email address. It should look like name@example.com.'],
     ['nan@example,com', 'Check the email address. It should look like name@example.com.'],
   ])('names the cause for %j', (text, expectedMessage) => {
     expect(getEmailError(text)).toBe(expectedMessage);

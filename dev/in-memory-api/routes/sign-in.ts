@@ -1,7 +1,6 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { object, string } from 'yup';
 
-import type { Region } from '@/domain/regions';
 import { LIMITS } from '@/shared/generated/reference';
 
 import { HttpError, validateInput } from '../errors';
@@ -21,9 +20,8 @@ const verifyRequestSchema = object({
   email: emailSchema,
   code: string()
     .transform((text: string) => text.replace(/\s/g, ''))
-    .required()
-    .length(LIMITS.length.signInCode),
-  region: regionSchema.nullable(),
+    .defined(),
+  region: regionSchema,
 });
 
 function getAttempts({ state }: ApiContext, email: string): SignInAttempts {
@@ -51,14 +49,14 @@ function consumeCode(attempts: SignInAttempts, digits: string, now: number): voi
   throw new HttpError('invalid_code');
 }
 
-function createAccount(context: ApiContext, email: string, region: Region | null): Account {
+function createAccount(context: ApiContext, email: string): Account {
   const account: Account = {
     user: {
       id: context.generateId(),
       authId: context.generateId(),
       email,
       displayName: null,
-      region,
+      region: null,
       pushEnabled: false,
       createdAt: context.clock.now().toISOString(),
     },
@@ -90,7 +88,8 @@ export function createSignInRoutes(context: ApiContext): PublicRoutes {
       consumeCode(getAttempts(context, email), code, clock.now().getTime());
       const { user } =
         state.accounts.find((account) => account.user.email === email) ??
-        createAccount(context, email, region ?? null);
+        createAccount(context, email);
+      user.region ??= region ?? null;
       const session = { id: generateId(), authId: user.authId, deviceToken: null };
       state.sessions.push(session);
       return { status: 200, body: { token: createToken(session, clock.now()), user } };
