@@ -1,5 +1,9 @@
 from flask_openapi3 import OpenAPI
 
+from saltbush.content.commands import content_commands
+from saltbush.content.routes import blueprint
+
 
 def register_feature(app: OpenAPI) -> None:
-    """Register the package's routes, commands and periodic tasks."""
+    app.register_api(blueprint)
+    app.cli.add_command(content_commands)
