@@ -66,7 +66,8 @@ function resolvePushAt({ occurrence, firstPushTime, estimatedTime }: PushCandida
   const getOffset = (time: number): number =>
     tzOffset(timeZone, new Date(time)) * millisecondsInMinute;
   const wallClockTime = estimatedTime + getOffset(firstPushTime);
-  // The first correction can itself cross a daylight saving transition.
-  const correctedTime = wallClockTime - getOffset(estimatedTime);
-  return new Date(wallClockTime - getOffset(correctedTime));
+  // The offset depends on the result, so it is read twice. A time that daylight saving skips
+  // moves forward.
+  const approximateTime = wallClockTime - getOffset(wallClockTime);
+  return new Date(wallClockTime - getOffset(approximateTime));
 }

@@ -73,6 +73,12 @@ describe.each([
     expect(getNextPushAt(earlyPush, '2027-01-10')).toBe('2027-10-02T15:30:00.000Z');
   });
 
+  it('moves a 2:30 am push that daylight saving skips to 3:30 am', () => {
+    const skippedPush = { dueDate: '2023-10-03', pushAt: '2023-10-02T15:30:00Z' };
+
+    expect(getNextPushAt(skippedPush, '2027-01-10')).toBe('2027-10-02T16:30:00.000Z');
+  });
+
   it('keeps scheduling three years ahead', () => {
     expect(getNextPushAt({}, '2030-01-10')).toBe('2030-10-15T22:00:00.000Z');
   });

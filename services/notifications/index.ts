@@ -1,0 +1,3 @@
+export { useDeviceRegistration } from './useDeviceRegistration';
+export { useNotificationScheduler } from './useNotificationScheduler';
+export { useNotificationStatus, useSetNotificationsEnabled } from './useNotificationStatus';
