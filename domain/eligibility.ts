@@ -1,7 +1,8 @@
-import { LIMITS } from '@/shared/generated/reference';
+import { LIMITS, STATES } from '@/shared/generated/reference';
 import { formatCount } from '@/shared/utils/text';
 
 import type { Assessment, Decision, Plan } from './plan';
+import type { AustralianState } from './regions';
 
 type EligibilityInputs = Pick<Plan, 'household' | 'assessment'>;
 
@@ -51,4 +52,16 @@ export function getEffectiveDecision(plan: EligibilityInputs & Pick<Plan, 'decis
   return plan.decision === 'StayAndDefend' && !isEligibleToDefend(plan)
     ? 'Undecided'
     : plan.decision;
+}
+
+/** Returns what a Yes to the defender question means. Without a state, the larger WA volume applies. */
+export function getDefenderRequirements(state: AustralianState | null): string[] {
+  const litres = STATES[state ?? 'WA'].defendWaterLitres.toLocaleString('en-AU');
+  return [
+    'Two fit adults, physically and mentally ready',
+    `${litres} L of water that isn’t from the mains`,
+    'A pump that needs no mains power',
+    'Hoses, a ladder and hand tools',
+    'Protective clothing',
+  ];
 }

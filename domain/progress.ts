@@ -12,6 +12,7 @@ interface Requirement extends MissingRequirement {
   isMet: (plan: Plan) => boolean;
 }
 
+export const WIZARD_STEPS: readonly WizardStep[] = [1, 2, 3, 4, 5, 6, 7];
 export const REVIEW_STEP = 7;
 
 function hasText(text: string | null): boolean {
