@@ -9,7 +9,6 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Wizard: { planId?: string; step?: number } | undefined;
   PlanReady: { planId: string };

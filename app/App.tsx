@@ -1,0 +1,67 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Suspense, useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import type { AppServices } from '@/services/app-services';
+import { DataProvider } from '@/services/data-provider';
+import { createQueryClient } from '@/services/query-client';
+import { ServicesContext, useServices } from '@/services/services-context';
+import { useSettings } from '@/services/settings';
+import { HapticsContext } from '@/shared/hooks/useHaptics';
+import { TextScaleContext } from '@/shared/hooks/useTextStyle';
+
+import { AppFrame } from './AppFrame';
+import { RootNavigator } from './navigation/RootNavigator';
+import { StartupErrorScreen } from './StartupErrorScreen';
+import { useAppFonts } from './useAppFonts';
+
+export function App({ services }: { services: AppServices }): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  const areFontsSettled = useAppFonts();
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <HapticsContext value={services.haptics}>
+              <TextScaleContext value={services.textScale ?? 1}>
+                <QueryClientProvider client={queryClient}>
+                  <Suspense>
+                    <AppContent areFontsSettled={areFontsSettled} />
+                  </Suspense>
+                </QueryClientProvider>
+              </TextScaleContext>
+            </HapticsContext>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** The database opens while the fonts load; the first screen waits for both. */
+function AppContent({ areFontsSettled }: { areFontsSettled: boolean }): ReactElement {
+  const { crashReporter } = useServices();
+  const { crashReportsEnabled } = useSettings();
+
+  useEffect(() => {
+    crashReporter?.setEnabled(crashReportsEnabled);
+  }, [crashReporter, crashReportsEnabled]);
+
+  return (
+    <AppFrame>
+      <ErrorBoundary
+        FallbackComponent={StartupErrorScreen}
+        onError={(error) => crashReporter?.reportError(error, 'render')}
+      >
+        <DataProvider>{areFontsSettled && <RootNavigator />}</DataProvider>
+      </ErrorBoundary>
+    </AppFrame>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

@@ -1,0 +1,35 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { BackHandler } from 'react-native';
+
+import { DisclaimerStage } from '../components/DisclaimerStage';
+import { IntroStage } from '../components/IntroStage';
+import { RegionStage } from '../components/RegionStage';
+
+type Stage = 'intro' | 'region' | 'disclaimer';
+
+export function OnboardingScreen(): ReactElement {
+  const [stage, setStage] = useState<Stage>('intro');
+
+  function goBack(): void {
+    setStage(stage === 'disclaimer' ? 'region' : 'intro');
+  }
+
+  useFocusEffect(() => {
+    if (stage === 'intro') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      goBack();
+      return true;
+    });
+    return () => subscription.remove();
+  });
+
+  switch (stage) {
+    case 'intro':
+      return <IntroStage onDone={() => setStage('region')} />;
+    case 'region':
+      return <RegionStage onBack={goBack} onDone={() => setStage('disclaimer')} />;
+    case 'disclaimer':
+      return <DisclaimerStage onBack={goBack} />;
+  }
+}
