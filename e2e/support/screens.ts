@@ -1,0 +1,72 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test as base, type Page } from '@playwright/test';
+
+import { setTextScale } from './app';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const SAFE_AREA_INSETS = { top: 47, bottom: 24 };
+const MAX_SCREENSHOT_HEIGHT = 6_000;
+
+/** Longer than any transition in the app. Screenshots have no event to wait for. */
+const SETTLE_TIME_MS = 400;
+
+export async function expectNoAxeViolations(page: Page): Promise<void> {
+  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();
+  const summaries = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`),
+  );
+  expect.soft(summaries, 'axe violations').toEqual([]);
+}
+
+/** Returns how much of the tallest visible scrolling area lies outside it. */
+function getHiddenHeight(page: Page): Promise<number> {
+  return page.evaluate(() =>
+    Math.max(
+      0,
+      ...[...document.querySelectorAll('div')]
+        .filter((element) => /auto|scroll/.test(getComputedStyle(element).overflowY))
+        .filter((element) => !element.closest('[aria-hidden="true"]'))
+        .map((element) => element.scrollHeight - element.clientHeight),
+    ),
+  );
+}
+
+interface CaptureOptions {
+  /** Makes the window tall enough to show all of the scrolling content. */
+  isFullHeight?: boolean;
+}
+
+interface ScreenFixtures {
+  /** Saves the page as screenshots/PROJECT/NAME.png, and checks it with axe. */
+  captureScreen: (name: string, options?: CaptureOptions) => Promise<void>;
+}
+
+export interface ScreenOptions {
+  textScale: number;
+}
+
+/** A test that runs once for each project in playwright.config.ts whose name starts "screens". */
+export const test = base.extend<ScreenFixtures & ScreenOptions>({
+  textScale: [1, { option: true }],
+  async page({ page, textScale }, provide) {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+    await setTextScale(page, textScale);
+    await provide(page);
+  },
+  async captureScreen({ page }, provide, { project }) {
+    await provide(async (name, { isFullHeight = false } = {}) => {
+      const viewport = page.viewportSize()!;
+      await page.waitForTimeout(SETTLE_TIME_MS);
+      if (isFullHeight) {
+        const height = viewport.height + (await getHiddenHeight(page));
+        await page.setViewportSize({ ...viewport, height: Math.min(height, MAX_SCREENSHOT_HEIGHT) });
+        await page.waitForTimeout(SETTLE_TIME_MS);
+      }
+      const variant = project.name.replace('screens-', '');
+      await page.screenshot({ path: `screenshots/${variant}/${name}.png`, caret: 'hide' });
+      await expectNoAxeViolations(page);
+      await page.setViewportSize(viewport);
+    });
+  },
+});
