@@ -2,9 +2,10 @@ import { tzOffset } from '@date-fns/tz';
 import { addYears } from 'date-fns/addYears';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import { expandReminders, type Reminder, type ReminderOccurrence } from './reminders';
 import { REGIONS } from '@/shared/generated/reference';
 import type { ReminderNotification } from '@/shared/types/push-gateway';
+
+import { expandReminders, type Reminder, type ReminderOccurrence } from './reminders';
 
 /** Android's limit on trigger notifications; iOS allows 64. */
 const MAX_SCHEDULED_COUNT = 50;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { SectionList, View } from 'react-native';
 
-import { RADII, SPACING } from '../constants/layout';
-import { createThemedStyles } from '../hooks/useTheme';
 import { Divider } from './Card';
 import { screenStyles } from './Screen';
 import { SectionHeader } from './SectionHeader';
+import { RADII, SPACING } from '../constants/layout';
+import { createThemedStyles } from '../hooks/useTheme';
 
 export interface ListGroup<Item> {
   key: string;
