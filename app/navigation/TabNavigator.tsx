@@ -5,6 +5,7 @@ import { AccountScreen } from '@/features/account';
 import { HomeScreen } from '@/features/home';
 import { LearnScreen } from '@/features/learn';
 import { ReminderNotifications, RemindersScreen } from '@/features/reminders';
+import { useContentUpdates } from '@/services/content';
 import type { TabParamList } from '@/shared/types/navigation';
 
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
@@ -13,6 +14,7 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
+  useContentUpdates();
   return (
     <>
       <Tabs.Navigator
