@@ -13,7 +13,8 @@ function getDefaultName(scenario: Scenario): string {
 /** Also names the plan, unless the user has typed a name of their own. */
 export function setScenario(answers: PlanAnswers, scenario: Scenario): PlanAnswers {
   const name = answers.name.trim();
-  const isDefaultName = !name || (answers.scenario !== null && name === getDefaultName(answers.scenario));
+  const isDefaultName =
+    !name || (answers.scenario !== null && name === getDefaultName(answers.scenario));
   return { ...answers, scenario, name: isDefaultName ? getDefaultName(scenario) : answers.name };
 }
 
@@ -24,7 +25,11 @@ export function setLocation(answers: PlanAnswers, location: Location): PlanAnswe
   const isDefaultLabel = !label || label === property.locality?.trim();
   return {
     ...answers,
-    property: { ...property, ...location, label: isDefaultLabel ? location.locality : property.label },
+    property: {
+      ...property,
+      ...location,
+      label: isDefaultLabel ? location.locality : property.label,
+    },
   };
 }
 

@@ -17,7 +17,10 @@ const BASE_LABELS = [
   'Cash, cards and ID',
   'Important papers and photos',
 ];
-const EXTRA_HELP_LABELS = ['Medical aids and care plans', 'Supplies for anyone who needs extra help'];
+const EXTRA_HELP_LABELS = [
+  'Medical aids and care plans',
+  'Supplies for anyone who needs extra help',
+];
 const PET_LABELS = ['Pet leads or carriers', 'Pet food, water and medicines'];
 const LIVESTOCK_LABELS = ['Stock records and vet’s number'];
 const TRAVEL_LABELS = ['Paper map with routes and fuel stops'];

@@ -38,7 +38,11 @@ function mergeAssessment(inputs: MergeInputs<Assessment>): Assessment {
 }
 
 /** Matches rows by id. An edited row survives its removal from `target`. */
-function mergeRows<Row extends { id: string }>({ base, edited, target }: MergeInputs<Row[]>): Row[] {
+function mergeRows<Row extends { id: string }>({
+  base,
+  edited,
+  target,
+}: MergeInputs<Row[]>): Row[] {
   if (isEqual(base, edited)) return target;
 
   const findRow = (rows: Row[], { id }: Row): Row | undefined => rows.find((row) => row.id === id);

@@ -36,18 +36,32 @@ export const TEXT_LIMITS = {
   role: LIMITS.length.shortText,
 } as const;
 
-/** Control characters other than tab and line feed, and unpaired surrogates. */
-const UNSTORABLE_PATTERN = /[\u0000-\u0008\u000b-\u001f\u007f-\u009f\ud800-\udfff]/gu;
+/**
+ * Matches unpaired surrogates and control characters other than tab and line feed. Group 1 matches
+ * a valid pair, to keep it: Babel's rewrite of the `u` flag mishandles unpaired low surrogates.
+ */
+const UNSTORABLE_PATTERN =
+  /([\ud800-\udbff][\udc00-\udfff])|[\u0000-\u0008\u000b-\u001f\u007f-\u009f\ud800-\udfff]/g;
 
 export function getAnswers(plan: Plan): PlanAnswers {
   const { name, scenario, decision, property, household, assessment, trigger } = plan;
   const { destinations, contacts } = plan;
-  return { name, scenario, decision, property, household, assessment, trigger, destinations, contacts };
+  return {
+    name,
+    scenario,
+    decision,
+    property,
+    household,
+    assessment,
+    trigger,
+    destinations,
+    contacts,
+  };
 }
 
 /** Returns `text` trimmed, without the characters that the server refuses. */
 export function sanitiseText(text: string): string {
-  return text.replace(UNSTORABLE_PATTERN, '').trim();
+  return text.replace(UNSTORABLE_PATTERN, '$1').trim();
 }
 
 function normaliseText(text: string, maxLength: number): string {
@@ -71,7 +85,8 @@ function normaliseHousehold(household: Household): Household {
   const { people, specialNeeds } = household;
   return {
     ...household,
-    specialNeeds: people === null || specialNeeds === null ? specialNeeds : Math.min(specialNeeds, people),
+    specialNeeds:
+      people === null || specialNeeds === null ? specialNeeds : Math.min(specialNeeds, people),
     notes: normaliseOptionalText(household.notes, TEXT_LIMITS.notes),
     animalPlan: normaliseOptionalText(household.animalPlan, TEXT_LIMITS.animalPlan),
   };

@@ -1,4 +1,11 @@
-import { array, object, string, ValidationError, type AnyObjectSchema, type StringSchema } from 'yup';
+import {
+  array,
+  object,
+  string,
+  ValidationError,
+  type AnyObjectSchema,
+  type StringSchema,
+} from 'yup';
 
 import { countCodePoints, formatCount } from '@/shared/utils/text';
 

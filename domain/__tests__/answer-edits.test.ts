@@ -1,6 +1,13 @@
 import { createLargestPlan, createReadyPlan } from '@/dev/sample-plans';
 
-import { addKitItems, setLocality, setNotOurProperty, setPeople, setScenario, setState } from '../answer-edits';
+import {
+  addKitItems,
+  setLocality,
+  setNotOurProperty,
+  setPeople,
+  setScenario,
+  setState,
+} from '../answer-edits';
 import { createEmptyPlan } from '../plan';
 import { getAnswers } from '../plan-answers';
 
@@ -23,7 +30,12 @@ describe('setScenario', () => {
 
 describe('setLocality', () => {
   it('updates a label that follows the town, and clears the coordinates', () => {
-    expect(setLocality(readyAnswers, 'Lorne').property).toMatchObject({ label: 'Lorne', state: 'VIC', lat: null, lng: null });
+    expect(setLocality(readyAnswers, 'Lorne').property).toMatchObject({
+      label: 'Lorne',
+      state: 'VIC',
+      lat: null,
+      lng: null,
+    });
   });
 
   it('keeps a typed label', () => {

@@ -1,7 +1,12 @@
 import { createDefendPlan } from '@/dev/sample-plans';
 import eligibilityCases from '@/server/content/reference/eligibility-cases.json';
 
-import { getDefendBlockers, getDefenderRequirements, getEffectiveDecision, isEligibleToDefend } from '../eligibility';
+import {
+  getDefendBlockers,
+  getDefenderRequirements,
+  getEffectiveDecision,
+  isEligibleToDefend,
+} from '../eligibility';
 import { createEmptyPlan } from '../plan';
 
 type Answer = boolean | null;
@@ -25,13 +30,18 @@ function createInputs({ specialNeeds, mobilityOk, trainedDefender, prepItems }: 
 
 function createAnswerLists(length: number): Answer[][] {
   if (length === 0) return [[]];
-  return createAnswerLists(length - 1).flatMap((list) => ANSWERS.map((answer) => [...list, answer]));
+  return createAnswerLists(length - 1).flatMap((list) =>
+    ANSWERS.map((answer) => [...list, answer]),
+  );
 }
 
 describe('isEligibleToDefend', () => {
   it('accepts exactly nine of all 236,196 combinations, unanswered inputs included', () => {
-    const combinations = createAnswerLists(10).flatMap(([mobilityOk, trainedDefender, ...prepItems]) =>
-      [0, 1, 20, null].map((specialNeeds) => ({ mobilityOk, trainedDefender, specialNeeds, prepItems }) as Inputs),
+    const combinations = createAnswerLists(10).flatMap(
+      ([mobilityOk, trainedDefender, ...prepItems]) =>
+        [0, 1, 20, null].map(
+          (specialNeeds) => ({ mobilityOk, trainedDefender, specialNeeds, prepItems }) as Inputs,
+        ),
     );
     const expected = [-1, 0, 1, 2, 3, 4, 5, 6, 7].map((failedIndex) => ({
       mobilityOk: true,

@@ -48,11 +48,15 @@ describe('normaliseAnswers', () => {
 
   it('drops a blank destination and renumbers the rest', () => {
     const edited = setIn(answers, 'destinations[0]', { id: 'a', name: '', route: ' ', order: 1 });
-    expect(normaliseAnswers(edited).destinations).toEqual([{ ...answers.destinations[1], order: 1 }]);
+    expect(normaliseAnswers(edited).destinations).toEqual([
+      { ...answers.destinations[1], order: 1 },
+    ]);
   });
 
   it('keeps a destination that has only a route', () => {
-    expect(normaliseAnswers(setIn(answers, 'destinations[0].name', '')).destinations).toHaveLength(2);
+    expect(normaliseAnswers(setIn(answers, 'destinations[0].name', '')).destinations).toHaveLength(
+      2,
+    );
   });
 
   it('limits specialNeeds to people', () => {
@@ -62,7 +66,9 @@ describe('normaliseAnswers', () => {
 
   it('turns any UTF-16 input into well-formed text that is within its limit and stable', () => {
     const codeUnit = fc.oneof(fc.nat(0x20), fc.integer({ min: 0xd7f0, max: 0xe010 }));
-    const text = fc.array(codeUnit, { maxLength: 700, size: 'max' }).map((units) => String.fromCharCode(...units));
+    const text = fc
+      .array(codeUnit, { maxLength: 700, size: 'max' })
+      .map((units) => String.fromCharCode(...units));
 
     fc.assert(
       fc.property(fc.constantFrom(...TEXT_FIELDS), text, ([path], value) => {

@@ -17,7 +17,10 @@ describe('getTriggerPresets', () => {
 
 describe('getShelterPresets', () => {
   it('offers travellers no house', () => {
-    expect(getShelterPresets('Travelling').map(({ label }) => label)).toEqual(['Place of last resort', 'The car, in a clearing']);
+    expect(getShelterPresets('Travelling').map(({ label }) => label)).toEqual([
+      'Place of last resort',
+      'The car, in a clearing',
+    ]);
   });
 });
 

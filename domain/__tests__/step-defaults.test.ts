@@ -17,7 +17,9 @@ describe('applyStepDefaults', () => {
   });
 
   it('assumes no state without a region', () => {
-    expect(applyStepDefaults(emptyAnswers, 2, { ...context, region: null }).property.state).toBeNull();
+    expect(
+      applyStepDefaults(emptyAnswers, 2, { ...context, region: null }).property.state,
+    ).toBeNull();
   });
 
   it('opens the triggers step with the suggested kit and one blank destination', () => {
@@ -25,10 +27,13 @@ describe('applyStepDefaults', () => {
     expect(defaultAnswers.destinations).toEqual([{ id: 'id', name: '', route: '', order: 1 }]);
   });
 
-  it.each([2, 6] as const)('changes nothing on step %i of a finished plan with an emptied kit', (step) => {
-    const answers = setIn(getAnswers(createReadyPlan()), 'trigger.kitItems', []);
-    expect(applyStepDefaults(answers, step, context)).toBe(answers);
-  });
+  it.each([2, 6] as const)(
+    'changes nothing on step %i of a finished plan with an emptied kit',
+    (step) => {
+      const answers = setIn(getAnswers(createReadyPlan()), 'trigger.kitItems', []);
+      expect(applyStepDefaults(answers, step, context)).toBe(answers);
+    },
+  );
 });
 
 describe('hasUserInput', () => {
@@ -58,7 +63,10 @@ describe('getMissingKitItems', () => {
   });
 
   it('matches labels regardless of case and outer spaces', () => {
-    const kitItems = defaultAnswers.trigger.kitItems.map((item) => ({ ...item, label: ` ${item.label.toUpperCase()}` }));
+    const kitItems = defaultAnswers.trigger.kitItems.map((item) => ({
+      ...item,
+      label: ` ${item.label.toUpperCase()}`,
+    }));
     expect(getMissingKitItems(setIn(defaultAnswers, 'trigger.kitItems', kitItems))).toEqual([]);
   });
 });
