@@ -77,10 +77,14 @@ describe('getOutdatedSends', () => {
   });
 
   test('keeps a recipient whose resend failed', () => {
-    expect(getOutdatedSends([createFamilySend({ result: 'Failed' }), outdated])).toEqual([outdated]);
+    expect(getOutdatedSends([createFamilySend({ result: 'Failed' }), outdated])).toEqual([
+      outdated,
+    ]);
   });
 
   test('omits a recipient who never received a copy', () => {
-    expect(getOutdatedSends([createFamilySend({ result: 'Failed', isOutdated: true })])).toEqual([]);
+    expect(getOutdatedSends([createFamilySend({ result: 'Failed', isOutdated: true })])).toEqual(
+      [],
+    );
   });
 });

@@ -16,9 +16,12 @@ test('a Ready plan says that it is ready', () => {
   });
 });
 
-test.each(['Draft', 'NeedsReview'] as const)('a %s plan does not say that it is ready', (status) => {
-  expect(getStatusCardContent(createReadyPlan({ status })).headline).not.toMatch(/ready/i);
-});
+test.each(['Draft', 'NeedsReview'] as const)(
+  'a %s plan does not say that it is ready',
+  (status) => {
+    expect(getStatusCardContent(createReadyPlan({ status })).headline).not.toMatch(/ready/i);
+  },
+);
 
 test.each([
   ['12 Example Road', '12 Example Road'],

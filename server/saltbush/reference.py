@@ -87,6 +87,7 @@ class Notices(ReferenceModel):
     not_a_warning: str
     check_rating: str
     defend_cautions: list[str]
+    unconfirmed_plan: dict[str, str]
     weather_site: Website
     emergency_number: str
 

@@ -1,0 +1,57 @@
+import { PDF_PAGE } from '@/shared/constants/pdf-page';
+
+import type { DocumentRow, DocumentSection } from '../plan-document';
+import { PDF_METRICS, ROW_FONT_SCALES } from './pdf-styles';
+
+const MAX_FONT_SIZE = 15;
+/** The smallest size that Android's WebView renders. */
+const MIN_FONT_SIZE = 6;
+const FONT_SIZE_STEP = 0.25;
+
+/** WebKit prints about 7% larger than Chromium, and the estimate must hold for both. */
+const PRINT_SCALE = 1.07;
+const CONTENT_WIDTH = (PDF_PAGE.width - 2 * PDF_PAGE.margin) / PRINT_SCALE;
+const CONTENT_HEIGHT = (PDF_PAGE.height - 2 * PDF_PAGE.margin) / PRINT_SCALE;
+
+/** An upper bound in em for a typical character of each class, with room for ragged line ends. */
+function estimateCharacterWidth(character: string): number {
+  if (/[MWmw@%]/.test(character)) return 0.95;
+  if (/[A-Z]/.test(character)) return 0.76;
+  if (/[ -\u024f\u2010-\u2027]/.test(character)) return 0.55;
+  return /\p{Extended_Pictographic}/u.test(character) ? 1.3 : 1.05;
+}
+
+function estimateTextWidth(text: string): number {
+  return Array.from(text).reduce((sum, character) => sum + estimateCharacterWidth(character), 0);
+}
+
+/** `lineWidth` and the result are in em of the page's font size. */
+function estimateRowHeight(row: DocumentRow, lineWidth: number): number {
+  const fontScale = ROW_FONT_SCALES[row.style];
+  const trailingWidth = Math.min(estimateTextWidth(row.trailingText ?? ''), lineWidth / 2);
+  const textColumnWidth = lineWidth - trailingWidth - PDF_METRICS.markerWidth;
+  const lineCount = Math.ceil((estimateTextWidth(row.text) * fontScale) / textColumnWidth);
+  return (lineCount * PDF_METRICS.lineHeight + PDF_METRICS.rowGap) * fontScale;
+}
+
+function estimatePageHeight(sections: DocumentSection[], fontSize: number): number {
+  let height = 0;
+  for (const { rows, layout } of sections) {
+    const padding = layout === 'boxed' ? 2 * PDF_METRICS.boxPadding : 0;
+    height += PDF_METRICS.sectionGap + PDF_METRICS.headingHeight + padding;
+    for (const row of rows) height += estimateRowHeight(row, CONTENT_WIDTH / fontSize - padding);
+  }
+  return height * fontSize;
+}
+
+/**
+ * The largest font size, in points, at which `sections` fit one page. The height is estimated
+ * because Android prints with scripts disabled, so the page cannot measure itself.
+ */
+export function getFridgeFontSize(sections: DocumentSection[]): number {
+  let fontSize = MAX_FONT_SIZE;
+  while (fontSize > MIN_FONT_SIZE && estimatePageHeight(sections, fontSize) > CONTENT_HEIGHT) {
+    fontSize -= FONT_SIZE_STEP;
+  }
+  return fontSize;
+}

@@ -1,0 +1,82 @@
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import type { View } from 'react-native';
+
+import { imageSharer } from '../image-sharer';
+import { pdfExporter } from '../pdf-exporter';
+
+const mockFiles = new Map<string, string>();
+
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: class {
+    uri: string;
+    constructor(...segments: string[]) {
+      this.uri = segments.join('/');
+    }
+    write(content: string, options: { encoding: string }) {
+      mockFiles.set(this.uri, `${options.encoding}:${content}`);
+    }
+    async move(destination: { uri: string }, options?: { overwrite: boolean }) {
+      if (mockFiles.has(destination.uri) && !options?.overwrite) throw new Error('File exists');
+      mockFiles.set(destination.uri, mockFiles.get(this.uri)!);
+      mockFiles.delete(this.uri);
+    }
+  },
+}));
+jest.mock('expo-print', () => ({
+  printToFileAsync: jest.fn(async ({ html }) => {
+    mockFiles.set('file:///cache/Print/random.pdf', html);
+    return { uri: 'file:///cache/Print/random.pdf' };
+  }),
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'iVBORw0KGgo=' }));
+
+beforeEach(() => {
+  mockFiles.clear();
+  jest.clearAllMocks();
+});
+
+describe('pdfExporter', () => {
+  test('prints on A4 with margins, ignoring the system font scale', async () => {
+    await pdfExporter.exportPdf({ html: '<p>Plan</p>', baseName: 'Plan' });
+
+    expect(printToFileAsync).toHaveBeenCalledWith({
+      html: '<p>Plan</p>',
+      width: 595,
+      height: 842,
+      margins: { top: 36, right: 36, bottom: 36, left: 36 },
+      textZoom: 100,
+    });
+  });
+
+  test('shares the PDF under its base name', async () => {
+    await pdfExporter.exportPdf({ html: '<p>Plan</p>', baseName: 'Plan' });
+
+    expect(shareAsync).toHaveBeenCalledWith(
+      'file:///cache/Plan.pdf',
+      expect.objectContaining({ mimeType: 'application/pdf' }),
+    );
+  });
+
+  test('replaces an earlier export of the same name', async () => {
+    await pdfExporter.exportPdf({ html: 'first', baseName: 'Plan' });
+    await pdfExporter.exportPdf({ html: 'second', baseName: 'Plan' });
+
+    expect([...mockFiles]).toEqual([['file:///cache/Plan.pdf', 'second']]);
+  });
+});
+
+describe('imageSharer', () => {
+  test('writes the captured view to a PNG file and shares it', async () => {
+    await imageSharer.shareView({} as View, { baseName: 'Card', text: 'Our plan' });
+
+    expect([...mockFiles]).toEqual([['file:///cache/Card.png', 'base64:iVBORw0KGgo=']]);
+    expect(shareAsync).toHaveBeenCalledWith('file:///cache/Card.png', {
+      mimeType: 'image/png',
+      UTI: 'public.png',
+      dialogTitle: 'Our plan',
+    });
+  });
+});
