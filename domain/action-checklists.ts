@@ -39,7 +39,9 @@ function buildPetTasks({ pets, animalPlan }: Household): ChecklistTask[] {
     return [];
   }
   const restraints = pets === 1 ? 'a lead or carrier' : 'leads or carriers';
-  return [{ id: 'pets', label: `${formatCount(pets, 'pet')}, with ${restraints}`, detail: animalPlan }];
+  return [
+    { id: 'pets', label: `${formatCount(pets, 'pet')}, with ${restraints}`, detail: animalPlan },
+  ];
 }
 
 function buildExtraHelpTasks({ specialNeeds }: Household): ChecklistTask[] {
@@ -51,7 +53,9 @@ function buildExtraHelpTasks({ specialNeeds }: Household): ChecklistTask[] {
 }
 
 function buildHeadCountTasks({ people }: Household): ChecklistTask[] {
-  return people && people > 1 ? [{ id: 'headCount', label: `All ${people} people accounted for` }] : [];
+  return people && people > 1
+    ? [{ id: 'headCount', label: `All ${people} people accounted for` }]
+    : [];
 }
 
 function buildLivestockChecklists({ livestock, animalPlan }: Household): Checklist[] {
@@ -59,11 +63,17 @@ function buildLivestockChecklists({ livestock, animalPlan }: Household): Checkli
     return [];
   }
   const tasks = [
-    { id: 'stockPaddock', label: 'Move stock to a large, bare paddock with water', detail: animalPlan },
+    {
+      id: 'stockPaddock',
+      label: 'Move stock to a large, bare paddock with water',
+      detail: animalPlan,
+    },
     { id: 'stockGates', label: 'Open internal gates', detail: 'Never let animals onto a road' },
     { id: 'stockRugs', label: 'Take off rugs and synthetic halters' },
   ];
-  return [{ title: 'The day before', note: 'Once a fire is near, it’s too late to move stock.', tasks }];
+  return [
+    { title: 'The day before', note: 'Once a fire is near, it’s too late to move stock.', tasks },
+  ];
 }
 
 export function buildLeavingChecklists(plan: Plan): Checklist[] {
@@ -94,10 +104,18 @@ export function buildDefendingChecklists(plan: Plan): Checklist[] {
   ];
   const arrivalTasks = [
     { id: 'closeUp', label: 'Close doors, windows and vents', detail: 'Turn off the cooling' },
-    { id: 'goInside', label: 'Get inside before the fire arrives', detail: 'Never stand on the roof' },
+    {
+      id: 'goInside',
+      label: 'Get inside before the fire arrives',
+      detail: 'Never stand on the roof',
+    },
     ...buildHeadCountTasks(plan.household),
     { id: 'water', label: 'Keep drinking water' },
-    { id: 'embers', label: 'Check for embers, in the roof too', detail: 'They can start fires for hours' },
+    {
+      id: 'embers',
+      label: 'Check for embers, in the roof too',
+      detail: 'They can start fires for hours',
+    },
   ];
   return [
     ...buildLivestockChecklists(plan.household),

@@ -19,9 +19,16 @@ export function getTickedTaskIds(ticks: ActionTick[], planId: string, now: Date)
     .map((tick) => tick.taskId);
 }
 
-export function toggleTick(ticks: ActionTick[], planId: string, taskId: string, now: Date): ActionTick[] {
+export function toggleTick(
+  ticks: ActionTick[],
+  planId: string,
+  taskId: string,
+  now: Date,
+): ActionTick[] {
   const currentTicks = dropExpiredTicks(ticks, now);
-  const otherTicks = currentTicks.filter((tick) => tick.planId !== planId || tick.taskId !== taskId);
+  const otherTicks = currentTicks.filter(
+    (tick) => tick.planId !== planId || tick.taskId !== taskId,
+  );
   const wasTicked = otherTicks.length < currentTicks.length;
   return wasTicked ? otherTicks : [...otherTicks, { planId, taskId, tickedAt: now.toISOString() }];
 }

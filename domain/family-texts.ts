@@ -29,7 +29,9 @@ function buildTravelTexts({ name, route }: Destination): FamilyText[] {
 
 function buildShelteringText({ property, trigger }: Plan): FamilyText {
   const location = joinParts([property.label, describeAddress(property)], ', ') ?? 'our place';
-  const backupSentence = trigger.backupShelter ? ` Backup shelter: ${endSentence(trigger.backupShelter)}` : '';
+  const backupSentence = trigger.backupShelter
+    ? ` Backup shelter: ${endSentence(trigger.backupShelter)}`
+    : '';
   return {
     kind: 'sheltering',
     label: `Sheltering at ${property.label ?? property.locality ?? 'our place'}`,

@@ -6,6 +6,8 @@ import { classifyTrigger, type TriggerTiming } from './trigger-check';
 export interface PlanAdvice {
   id: string;
   step: WizardStep;
+  /** A `risk` is an unsafe answer; a `gap` is a missing one. */
+  severity: 'risk' | 'gap';
   title: string;
   detail: string;
 }
@@ -26,11 +28,12 @@ function hasTriggerTiming({ trigger }: Plan, timing: TriggerTiming): boolean {
   return trigger.leaveWhen !== null && classifyTrigger(trigger.leaveWhen) === timing;
 }
 
-/** In display order: risks to life first, then omissions. */
+/** In display order: risks first, then gaps. */
 const RULES: PlanCheckRule[] = [
   {
     id: 'lateTrigger',
     step: 6,
+    severity: 'risk',
     title: 'Your trigger may be too late',
     detail: 'Don’t wait to see a fire or to be told. Go by the fire danger rating.',
     appliesTo: (plan) => hasTriggerTiming(plan, 'late'),
@@ -38,6 +41,7 @@ const RULES: PlanCheckRule[] = [
   {
     id: 'vagueTrigger',
     step: 6,
+    severity: 'risk',
     title: 'Check that your trigger is early enough',
     detail: 'A fire danger rating tells you the day before, while there’s still time.',
     appliesTo: (plan) => hasTriggerTiming(plan, 'vague'),
@@ -45,13 +49,16 @@ const RULES: PlanCheckRule[] = [
   {
     id: 'lastResortDestination',
     step: 6,
+    severity: 'risk',
     title: 'One of your places is a last resort',
     detail: 'Keep it as your backup. Plan to go to family, friends or a large town.',
-    appliesTo: (plan) => getNamedDestinations(plan).some(({ name }) => LAST_RESORT_PATTERN.test(name)),
+    appliesTo: (plan) =>
+      getNamedDestinations(plan).some(({ name }) => LAST_RESORT_PATTERN.test(name)),
   },
   {
     id: 'loneDefender',
     step: 5,
+    severity: 'risk',
     title: 'One person can’t defend alone',
     detail: 'It takes at least two fit adults. Plan to leave early.',
     appliesTo: (plan) => isDefending(plan) && plan.household.people === 1,
@@ -59,6 +66,7 @@ const RULES: PlanCheckRule[] = [
   {
     id: 'defendingWhileTravelling',
     step: 5,
+    severity: 'risk',
     title: 'Don’t plan to defend while travelling',
     detail: 'You may not have the water or equipment. Plan to leave early.',
     appliesTo: (plan) => isDefending(plan) && plan.scenario === 'Travelling',
@@ -66,6 +74,7 @@ const RULES: PlanCheckRule[] = [
   {
     id: 'singleDestination',
     step: 6,
+    severity: 'gap',
     title: 'Add a second place to go',
     detail: 'The way to your first may be closed.',
     appliesTo: (plan) => getNamedDestinations(plan).length === 1,
@@ -73,6 +82,7 @@ const RULES: PlanCheckRule[] = [
   {
     id: 'missingRoute',
     step: 6,
+    severity: 'gap',
     title: 'Add a route for each place',
     detail: 'Write down the roads, in case maps don’t load.',
     appliesTo: (plan) => getNamedDestinations(plan).some(({ route }) => route.trim() === ''),
@@ -80,6 +90,7 @@ const RULES: PlanCheckRule[] = [
   {
     id: 'missingTransport',
     step: 6,
+    severity: 'gap',
     title: 'Say how everyone will leave',
     detail: 'Arrange a lift for anyone without a car.',
     appliesTo: ({ trigger }) => !trigger.transportPlan,
@@ -87,6 +98,7 @@ const RULES: PlanCheckRule[] = [
   {
     id: 'missingBackupShelter',
     step: 6,
+    severity: 'gap',
     title: 'Choose a backup shelter',
     detail: 'Know where you’d go if it’s too late to leave.',
     appliesTo: ({ trigger }) => !trigger.backupShelter,
@@ -94,13 +106,16 @@ const RULES: PlanCheckRule[] = [
   {
     id: 'missingAnimalPlan',
     step: 3,
+    severity: 'gap',
     title: 'Make a plan for your animals',
     detail: 'Arrange now where they will go.',
-    appliesTo: ({ household }) => Boolean(household.pets || household.livestock) && !household.animalPlan,
+    appliesTo: ({ household }) =>
+      Boolean(household.pets || household.livestock) && !household.animalPlan,
   },
   {
     id: 'missingContact',
     step: 6,
+    severity: 'gap',
     title: 'Add someone to call',
     detail: 'Someone should know where you’re going.',
     appliesTo: ({ contacts }) => !contacts.some(({ phone }) => isValidPhone(phone)),

@@ -1,8 +1,19 @@
+import { differenceInDays } from 'date-fns/differenceInDays';
+
 import { LABELS, LIMITS } from '@/shared/generated/reference';
+import { formatTimeAgo } from '@/shared/utils/dates';
 import { formatCount } from '@/shared/utils/text';
 
 import { getEffectiveDecision } from './eligibility';
-import type { Assessment, Contact, Household, KitItem, Plan, Property } from './plan';
+import {
+  getPlanName,
+  type Assessment,
+  type Contact,
+  type Household,
+  type KitItem,
+  type Plan,
+  type Property,
+} from './plan';
 
 type OptionalText = string | null | false;
 
@@ -12,8 +23,19 @@ export function joinParts(parts: OptionalText[], separator = ' · '): string | n
   return presentParts.length > 0 ? presentParts.join(separator) : null;
 }
 
+/** "Home on a workday · Kinglake" */
+export function describePlanPlace(plan: Plan): string {
+  const place = plan.property.locality ?? plan.property.label;
+  return place ? `${getPlanName(plan)} · ${place}` : getPlanName(plan);
+}
+
 /** "4 people · 1 needs extra help · 2 pets · Livestock" */
-export function describeHousehold({ people, specialNeeds, pets, livestock }: Household): string | null {
+export function describeHousehold({
+  people,
+  specialNeeds,
+  pets,
+  livestock,
+}: Household): string | null {
   return joinParts([
     people ? formatCount(people, 'person', 'people') : null,
     specialNeeds ? formatCount(specialNeeds, 'needs extra help', 'need extra help') : null,
@@ -36,11 +58,17 @@ export function describeSetting({ type, bushDistance }: Property): string | null
 }
 
 /** One sentence for each answered part of the safety assessment. */
-export function describeAssessment({ mobilityOk, trainedDefender, prepItems }: Assessment): string[] {
+export function describeAssessment({
+  mobilityOk,
+  trainedDefender,
+  prepItems,
+}: Assessment): string[] {
   const sentences: string[] = [];
   if (mobilityOk !== null) {
     sentences.push(
-      mobilityOk ? 'Everyone can move quickly without help.' : 'Someone needs help to move quickly.',
+      mobilityOk
+        ? 'Everyone can move quickly without help.'
+        : 'Someone needs help to move quickly.',
     );
   }
   if (trainedDefender !== null) {
@@ -81,4 +109,10 @@ export function describeDecision(plan: Plan): string {
 /** The heading above `trigger.leaveWhen`. */
 export function getTriggerHeading(plan: Plan): string {
   return getEffectiveDecision(plan) === 'LeaveEarly' ? 'We leave early when' : 'We leave when';
+}
+
+/** "Deleted 2 days ago · 28 days left" */
+export function describeRetention(deletedAt: string, now: Date): string {
+  const remainingDays = LIMITS.deletedPlanRetentionDays - differenceInDays(now, deletedAt);
+  return `Deleted ${formatTimeAgo(deletedAt, now)} · ${formatCount(remainingDays, 'day')} left`;
 }

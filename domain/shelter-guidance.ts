@@ -56,7 +56,10 @@ function buildOpenGroundGuide(state: AustralianState | null): ShelterGuide {
 }
 
 /** Returns the guides in reading order: the car comes first for a Travelling plan. */
-export function getShelterGuides(scenario: Scenario | null, state: AustralianState | null): ShelterGuide[] {
+export function getShelterGuides(
+  scenario: Scenario | null,
+  state: AustralianState | null,
+): ShelterGuide[] {
   const mainGuides =
     scenario === 'Travelling' ? [TRAVELLING_CAR_GUIDE, HOUSE_GUIDE] : [HOUSE_GUIDE, CAR_GUIDE];
   return [...mainGuides, buildOpenGroundGuide(state)];

@@ -25,7 +25,8 @@ const FORECAST_PATTERN =
   /\b(extreme|catastrophic|high or|rating|rated|fire (danger|ban|weather|risk|days?|season)|fdr|tfb|toban|forecasts?|tomorrow|heatwave|degrees)\b/;
 const EARLY_START_PATTERN = /\b((night|day|evening) before|(bush)?fire (starts|breaks out))\b/;
 
-const CLAUSE_BOUNDARY_PATTERN = /[.,;:!?\n]|\b(?:and then|but|if(?<!even if)|when|as soon as|once)\b/;
+const CLAUSE_BOUNDARY_PATTERN =
+  /[.,;:!?\n]|\b(?:and then|but|if(?<!even if)|when|as soon as|once)\b/;
 /** Matches from a phrase such as "don't wait for" or "before any" to the end of its clause. */
 const NEGATED_SPAN_PATTERN =
   /\b((don'?t|won'?t|never|not?|without) (wait|rely)\w*|(?<!(night|day|evening|morning) )before|even (if|with|without)|regardless|whether or not|\w+ or no)\b.*/;
@@ -43,7 +44,10 @@ function isLateClause(clause: string): boolean {
  * Late phrasings are open-ended and sound ones are few, so `early` requires positive evidence.
  */
 export function classifyTrigger(leaveWhen: string): TriggerTiming {
-  const text = leaveWhen.toLowerCase().replaceAll('’', "'").replace(/[^\S\n]+/g, ' ');
+  const text = leaveWhen
+    .toLowerCase()
+    .replaceAll('’', "'")
+    .replace(/[^\S\n]+/g, ' ');
   if (text.split(CLAUSE_BOUNDARY_PATTERN).some(isLateClause)) {
     return 'late';
   }

@@ -26,12 +26,18 @@ describe('isValidPhone', () => {
     expect(isValidPhone(phone)).toBe(true);
   });
 
-  it.each(['', '  ', '04', 'ask Nan', '0491 570 156 or 13 11 14', '04+91', '*#06#', '0491570156;1'])(
-    'rejects "%s"',
-    (phone) => {
-      expect(isValidPhone(phone)).toBe(false);
-    },
-  );
+  it.each([
+    '',
+    '  ',
+    '04',
+    'ask Nan',
+    '0491 570 156 or 13 11 14',
+    '04+91',
+    '*#06#',
+    '0491570156;1',
+  ])('rejects "%s"', (phone) => {
+    expect(isValidPhone(phone)).toBe(false);
+  });
 });
 
 describe('isLikelyMobile', () => {
@@ -39,7 +45,10 @@ describe('isLikelyMobile', () => {
     expect(isLikelyMobile(phone)).toBe(true);
   });
 
-  it.each(['(03) 5550 1234', '+61 3 5550 1234', '13 11 14', '000', ''])('is false for "%s"', (phone) => {
-    expect(isLikelyMobile(phone)).toBe(false);
-  });
+  it.each(['(03) 5550 1234', '+61 3 5550 1234', '13 11 14', '000', ''])(
+    'is false for "%s"',
+    (phone) => {
+      expect(isLikelyMobile(phone)).toBe(false);
+    },
+  );
 });

@@ -1,0 +1,16 @@
+import { useEffect, useId } from 'react';
+
+import { useServices } from '@/services/services-context';
+
+/** A refused lock, as in battery saver mode, only lets the display sleep as usual. */
+function ignoreRefusal(): void {}
+
+/** Keeps the display on while the calling component is mounted. */
+export function useKeepAwake(): void {
+  const { keepAwake } = useServices();
+  const tag = useId();
+  useEffect(() => {
+    keepAwake?.activate(tag).catch(ignoreRefusal);
+    return () => void keepAwake?.deactivate(tag).catch(ignoreRefusal);
+  }, [keepAwake, tag]);
+}

@@ -1,0 +1,2 @@
+export { ActionModeScreen } from './screens/ActionModeScreen';
+export { ShelterScreen } from './screens/ShelterScreen';

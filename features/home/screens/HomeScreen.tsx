@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View, type NativeScrollEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { sortPlans } from '@/domain/plan-order';
+import { isYearlyReviewDue } from '@/domain/yearly-review';
+import { NextReminder } from '@/features/reminders';
+import { PlanLimitError, useIsAtPlanLimit, usePlans } from '@/services/plans';
+import { useNow } from '@/services/useNow';
+import { Button } from '@/shared/components/Button';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { Screen } from '@/shared/components/Screen';
+import { SPACING } from '@/shared/constants/layout';
+import { showErrorMessage } from '@/shared/utils/messages';
+
+import { HomeHeader } from '../components/HomeHeader';
+import { PinnedBar } from '../components/PinnedBar';
+import { PlanCard } from '../components/PlanCard';
+
+type ScrollPosition = 'top' | 'beforeToolbar' | 'pastToolbar';
+
+/** About one screen of cards, so that the first paint costs the same for any number of plans. */
+const INITIAL_CARD_COUNT = 3;
+
+export function HomeScreen(): ReactElement {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const now = useNow();
+  const plans = sortPlans(usePlans());
+  const isAtPlanLimit = useIsAtPlanLimit();
+  const [toolbarOffset, setToolbarOffset] = useState(Infinity);
+  const [scrollPosition, setScrollPosition] = useState<ScrollPosition>('top');
+
+  function createPlan(): void {
+    if (isAtPlanLimit) showErrorMessage(new PlanLimitError().message);
+    else navigation.navigate('Wizard');
+  }
+
+  function updateScrollPosition({ contentOffset: { y } }: NativeScrollEvent): void {
+    if (y + insets.top > toolbarOffset) setScrollPosition('pastToolbar');
+    else setScrollPosition(y > SPACING.sm ? 'beforeToolbar' : 'top');
+  }
+
+  return (
+    <Screen isScrollable={false} isUnderStatusBar>
+      <FlatList
+        data={plans}
+        renderItem={({ item }) => (
+          <PlanCard storedPlan={item} isReviewDue={isYearlyReviewDue(item.plan, now)} />
+        )}
+        initialNumToRender={INITIAL_CARD_COUNT}
+        onScroll={(event) => updateScrollPosition(event.nativeEvent)}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <HomeHeader
+            planCount={plans.length}
+            onCreatePlan={createPlan}
+            onToolbarOffsetChange={setToolbarOffset}
+          />
+        }
+        ListEmptyComponent={
+          <View style={styles.gutters}>
+            <EmptyState
+              title="No plans yet"
+              message="Decide when to leave, where to go and what to take. It takes about 15 minutes."
+            >
+              <Button label="Create a plan" icon="plus" onPress={createPlan} />
+            </EmptyState>
+          </View>
+        }
+        ListFooterComponent={<NextReminder />}
+        ListFooterComponentStyle={styles.gutters}
+      />
+      {scrollPosition !== 'top' && <PinnedBar hasToolbar={scrollPosition === 'pastToolbar'} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, paddingBottom: SPACING.xxl },
+  gutters: { paddingHorizontal: SPACING.gutter },
+});
