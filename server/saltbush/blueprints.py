@@ -1,5 +1,6 @@
 """The two kinds of API blueprint. A route's blueprint decides whether it needs a token."""
 
+from flask import Response
 from flask_openapi3 import APIBlueprint
 from flask_openapi3.types import ResponseDict, SecuritySchemesDict
 
@@ -23,8 +24,14 @@ def create_authenticated_blueprint(name: str, import_name: str) -> APIBlueprint:
     blueprint = create_public_blueprint(name, import_name)
     blueprint.abp_security = [{"jwt": []}]
     blueprint.before_request(authenticate_request)
+    blueprint.after_request(_forbid_caching)
     return blueprint
 
 
 def _get_operation_id(*, name: str, path: str, method: str) -> str:
     return name
+
+
+def _forbid_caching(response: Response) -> Response:
+    response.headers["Cache-Control"] = "no-store"
+    return response

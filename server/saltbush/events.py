@@ -40,7 +40,7 @@ def init_events(app: Flask, settings: Settings) -> None:
         client_manager=RedisManager(
             settings.redis_url,
             channel=f"{settings.redis_namespace}:events",
-            redis_options={"socket_connect_timeout": REDIS_TIMEOUTS["socket_connect_timeout"]},
+            redis_options=REDIS_TIMEOUTS,
         ),
     )
 

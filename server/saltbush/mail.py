@@ -2,6 +2,7 @@
 
 import smtplib
 import ssl
+from contextlib import closing, suppress
 from email.headerregistry import Address
 from email.message import EmailMessage
 from email.policy import SMTP
@@ -47,12 +48,15 @@ def send_email(message: EmailMessage) -> None:
     """Deliver `message` to the SMTP server, or raise a MailError."""
     settings = get_settings()
     try:
-        with _connect(settings) as connection:
+        with closing(_connect(settings)) as connection:
             if settings.smtp_security == "starttls":
                 connection.starttls(context=ssl.create_default_context())
             if settings.smtp_username:
                 connection.login(settings.smtp_username, settings.smtp_password.get_secret_value())
             connection.send_message(message)
+            # The message is accepted by now; reporting a failed QUIT would get it sent twice.
+            with suppress(OSError):
+                connection.quit()
     except smtplib.SMTPRecipientsRefused as error:
         raise _classify_refusal(min(code for code, _ in error.recipients.values())) from None
     except smtplib.SMTPDataError as error:

@@ -1,9 +1,11 @@
 """Signs and verifies the JWTs."""
 
 from datetime import datetime
+from functools import cache
 from typing import NamedTuple
 
 import jwt
+from pydantic import SecretStr
 
 from saltbush.auth.errors import InvalidTokenError
 from saltbush.config import get_settings
@@ -18,18 +20,22 @@ class TokenClaims(NamedTuple):
 
 def encode_token(claims: TokenClaims, issued_at: datetime, expires_at: datetime) -> str:
     payload = {"sub": claims.auth_id, "sid": claims.session_id, "iat": issued_at, "exp": expires_at}
-    return jwt.encode(payload, get_settings().jwt_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, _load_key(get_settings().jwt_secret))
 
 
 def decode_token(token: str) -> TokenClaims:
     try:
         payload = jwt.decode(
             token,
-            get_settings().jwt_secret.get_secret_value(),
-            algorithms=[ALGORITHM],
+            _load_key(get_settings().jwt_secret),
             # An instance whose clock is a little behind must accept another's new token.
             options={"require": ["sub", "sid", "exp"], "verify_iat": False},
         )
     except (jwt.InvalidTokenError, UnicodeError) as error:
         raise InvalidTokenError from error
     return TokenClaims(auth_id=payload["sub"], session_id=payload["sid"])
+
+
+@cache
+def _load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)

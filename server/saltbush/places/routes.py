@@ -2,6 +2,7 @@ from flask import Response
 
 from saltbush.blueprints import create_public_blueprint
 from saltbush.places.schemas import Place, PlaceList, PlaceQuery
+from saltbush.places.search import load_place_index
 from saltbush.responses import create_json_response
 
 blueprint = create_public_blueprint("places", __name__)
@@ -10,7 +11,6 @@ blueprint = create_public_blueprint("places", __name__)
 @blueprint.get("/places", responses={200: PlaceList})
 def search_places(query: PlaceQuery) -> Response:
     """List the best matches for a town, suburb or postcode."""
-    from saltbush.places.search import load_place_index
-
     matches = load_place_index().search(query.q)
-    return create_json_response(PlaceList(places=[Place.model_validate(m) for m in matches]))
+    places = [Place.model_validate(match) for match in matches]
+    return create_json_response(PlaceList(places=places))

@@ -1,0 +1,67 @@
+import pytest
+
+
+def search(client, text):
+    places = client.get("/places", query_string={"q": text}).json["places"]
+    return [f"{place['name']} {place['state']} {place['postcode']}" for place in places]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("kinglake", "Kinglake VIC 3763"),
+        ("Kinglake VIC 3763", "Kinglake VIC 3763"),
+        ("  KINGLAKE, Victoria ", "Kinglake VIC 3763"),
+        ("king lake", "Kinglake VIC 3763"),
+        ("kinglake v", "Kinglake VIC 3763"),
+        ("kinglake 37", "Kinglake VIC 3763"),
+        ("kinglake nsw 2000", "Kinglake VIC 3763"),
+        ("oconnor act", "O'Connor ACT 2602"),
+        ("O’Connor WA", "O'Connor WA 6163"),
+        ("mt macedon", "Mount Macedon VIC 3441"),
+        ("Mt. Macedon", "Mount Macedon VIC 3441"),
+        ("saint kilda vic", "St Kilda VIC 3182"),
+        ("mount victoria", "Mount Victoria NSW 2786"),
+        ("richmond 7025", "Richmond TAS 7025"),
+        ("perth western australia", "Perth WA 6000"),
+        ("mclaren vale", "McLaren Vale SA 5171"),
+        ("kgari", "K'gari QLD 4581"),
+        ("VIC 3763", "Kinglake VIC 3763"),
+    ],
+)
+def test_search_puts_the_expected_town_first(client, text, expected):
+    assert search(client, text)[0] == expected
+
+
+def test_search_lists_the_towns_of_a_postcode_with_a_leading_zero(client):
+    assert "Humpty Doo NT 0836" in search(client, "0836")
+
+
+def test_search_matches_a_later_word_of_the_name(client):
+    assert "Mount Macedon VIC 3441" in search(client, "macedon")
+
+
+def test_search_lists_a_place_with_two_source_spellings_once(client):
+    assert search(client, "o'connor") == ["O'Connor ACT 2602", "O'Connor WA 6163"]
+
+
+def test_search_omits_post_office_box_postcodes(client):
+    assert "Sydney NSW 2001" not in search(client, "sydney 2001")
+
+
+def test_search_returns_at_most_eight_places(client):
+    assert len(search(client, "mount")) == 8
+
+
+@pytest.mark.parametrize("text", ["", " ", "k", "%", "zzzzzz", "\0", "🔥"])
+def test_search_returns_no_places_without_a_match(client, text):
+    assert search(client, text) == []
+
+
+def test_search_returns_the_coordinates(client):
+    place = client.get("/places?q=kinglake").json["places"][0]
+    assert (place["lat"], place["lng"]) == (-37.5184, 145.3591)
+
+
+def test_search_refuses_an_oversized_query(client):
+    assert client.get("/places", query_string={"q": "a" * 201}).status_code == 422
