@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/shared/components/AppText';
+import { Card } from '@/shared/components/Card';
+import type { IconName } from '@/shared/components/Icon';
+import { IconTile } from '@/shared/components/IconTile';
+import { SPACING } from '@/shared/constants/layout';
+import { useIsLargeText } from '@/shared/hooks/useTextStyle';
+
+export interface Topic {
+  icon: IconName;
+  title: string;
+  paragraphs: string[];
+}
+
+/** A titled passage of an information page. */
+export function TopicCard({
+  icon,
+  title,
+  paragraphs,
+  children,
+}: Topic & { children?: ReactNode }): ReactElement {
+  const isLargeText = useIsLargeText();
+  return (
+    <Card>
+      <View style={styles.header}>
+        {!isLargeText && <IconTile icon={icon} />}
+        <AppText variant="heading" headingLevel={2} style={styles.title}>
+          {title}
+        </AppText>
+      </View>
+      {paragraphs.map((paragraph) => (
+        <AppText key={paragraph} color="textSecondary">
+          {paragraph}
+        </AppText>
+      ))}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  title: { flex: 1 },
+});

@@ -1,0 +1,20 @@
+import { useEffect, useState } from 'react';
+
+interface Countdown {
+  remainingSeconds: number;
+  restart: () => void;
+}
+
+/** Counts down from `durationSeconds`, starting at mount. */
+export function useCountdown(durationSeconds: number): Countdown {
+  const [remainingSeconds, setRemainingSeconds] = useState(durationSeconds);
+  const isRunning = remainingSeconds > 0;
+
+  useEffect(() => {
+    if (!isRunning) return;
+    const timer = setInterval(() => setRemainingSeconds((seconds) => Math.max(seconds - 1, 0)), 1000);
+    return () => clearInterval(timer);
+  }, [isRunning]);
+
+  return { remainingSeconds, restart: () => setRemainingSeconds(durationSeconds) };
+}

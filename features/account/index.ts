@@ -1,0 +1,10 @@
+export { AccountPrompts } from './components/AccountPrompts';
+export { PlanSyncLabel } from './components/PlanSyncLabel';
+export { PlanSyncNotice } from './components/PlanSyncNotice';
+export { SessionBanner } from './components/SessionBanner';
+export { AccountScreen } from './screens/AccountScreen';
+export { ConflictReviewScreen } from './screens/ConflictReviewScreen';
+export { CreditsScreen } from './screens/CreditsScreen';
+export { DeleteAccountScreen } from './screens/DeleteAccountScreen';
+export { PrivacyScreen } from './screens/PrivacyScreen';
+export { SignInScreen } from './screens/SignInScreen';
