@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { parseStep } from '../step-outline';
+import { useDraftStore } from './useDraft';
+
+/** Makes Android's back button retrace the steps, and exit from the step that the wizard opened on. */
+export function useAndroidStepBack(): void {
+  const store = useDraftStore();
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      const { step, actions } = store.getState();
+      const previousStep = parseStep(step - 1);
+      if (previousStep === undefined || step <= store.getInitialState().step) return false;
+      actions.openStep(previousStep);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [store]);
+}

@@ -1,0 +1,2 @@
+export { PlanReadyScreen } from './screens/PlanReadyScreen';
+export { WizardScreen } from './screens/WizardScreen';
