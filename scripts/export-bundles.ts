@@ -3,7 +3,8 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 /** Runs `expo export` on the Expo project in `projectDirectory`, which writes to its dist/. */
 export function exportBundles(projectDirectory: string, exportArguments: string[]): void {
-  execFileSync('npx', ['expo', 'export', projectDirectory, ...exportArguments], {
+  execFileSync('npx', ['expo', 'export', ...exportArguments], {
+    cwd: projectDirectory,
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }
