@@ -34,6 +34,7 @@ ERROR_TEXTS: dict[int, tuple[str, str]] = {
     HTTPStatus.BAD_REQUEST: ("That page had expired", "Go back, reload it and try again."),
     HTTPStatus.NOT_FOUND: ("There’s nothing here", "Check the address, or start from the list."),
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ("That’s too long", "Go back and shorten the text."),
+    HTTPStatus.TOO_MANY_REQUESTS: ("Too many tries", "Wait a while, then sign in again."),
 }
 DEFAULT_ERROR_TEXT = (
     "Something went wrong",
@@ -91,6 +92,8 @@ def get_template_globals() -> dict[str, Any]:
     }
 
 
+# The status is named because Flask prefers the API's handler for it to a generic one here.
+@blueprint.errorhandler(HTTPStatus.TOO_MANY_REQUESTS)
 @blueprint.errorhandler(HTTPException)
 def handle_http_error(error: HTTPException) -> ResponseReturnValue:
     return _render_error_page(error.code or HTTPStatus.INTERNAL_SERVER_ERROR)

@@ -2,14 +2,14 @@ from http import HTTPStatus
 from typing import Any, Generic, Self, TypeVar
 
 from flask_wtf import FlaskForm
-from wtforms import Form, HiddenField, SelectField
+from wtforms import Form, HiddenField, SelectChoice, SelectField
 
 from saltbush.admin.formatting import format_field_value
 from saltbush.content.models import ContentRow, ContentStatus
 
 RowT = TypeVar("RowT", bound=ContentRow)
 
-SAVED_STATUSES = (ContentStatus.DRAFT, ContentStatus.PUBLISHED)
+STATUS_CHOICES = [SelectChoice(ContentStatus.DRAFT), SelectChoice(ContentStatus.PUBLISHED)]
 BOOKKEEPING_FIELD_NAMES = ("csrf_token", "revision", "status")
 
 
@@ -34,9 +34,7 @@ class RevisionForm(FlaskForm):
 
 class ContentForm(RevisionForm, Generic[RowT]):
     # The value of the submit button that was pressed.
-    status = SelectField(
-        "Status", choices=[(status, status) for status in SAVED_STATUSES], coerce=ContentStatus
-    )
+    status = SelectField("Status", choices=STATUS_CHOICES, coerce=ContentStatus)
 
     @classmethod
     def create_from_item(cls, item: RowT) -> Self:

@@ -1,6 +1,6 @@
 """The query strings of the list pages."""
 
-from wtforms import Form, IntegerField, SearchField, SelectField
+from wtforms import Form, IntegerField, SearchField, SelectChoice, SelectField
 from wtforms.validators import NumberRange
 
 from saltbush.admin.forms.choices import REGION_CHOICES, TOPIC_CHOICES
@@ -10,12 +10,14 @@ from saltbush.content.models import ContentStatus
 # Keeps the query's OFFSET inside PostgreSQL's integer range.
 MAX_PAGE_NUMBER = 1_000_000
 
-STATUS_CHOICES = [(status.value, status.value) for status in ContentStatus]
+STATUS_CHOICES = [SelectChoice(status) for status in ContentStatus]
 
 
 class FilterForm(Form):
     search = SearchField("Search", filters=[normalize_line])
-    status = SelectField("Status", choices=[("", "Not deleted"), *STATUS_CHOICES], default="")
+    status = SelectField(
+        "Status", choices=[SelectChoice("", "Not deleted"), *STATUS_CHOICES], default=""
+    )
     page = IntegerField(validators=[NumberRange(1, MAX_PAGE_NUMBER)], default=1)
 
     def get_active_values(self) -> dict[str, str]:
@@ -23,8 +25,12 @@ class FilterForm(Form):
 
 
 class ArticleFilterForm(FilterForm):
-    topic = SelectField("Topic", choices=[("", "All topics"), *TOPIC_CHOICES], default="")
+    topic = SelectField(
+        "Topic", choices=[SelectChoice("", "All topics"), *TOPIC_CHOICES], default=""
+    )
 
 
 class ReminderFilterForm(FilterForm):
-    region = SelectField("Region", choices=[("", "All regions"), *REGION_CHOICES], default="")
+    region = SelectField(
+        "Region", choices=[SelectChoice("", "All regions"), *REGION_CHOICES], default=""
+    )

@@ -1,0 +1,1 @@
+from tests.support.content_fixtures import *  # noqa: F403
