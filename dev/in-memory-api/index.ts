@@ -1,5 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 
+import articleList from '@/shared/generated/articles.json';
+import reminderList from '@/shared/generated/reminders.json';
 import type { Clock } from '@/shared/types/clock';
 import type { LiveUpdates } from '@/shared/types/live-updates';
 
@@ -10,7 +12,7 @@ import { revokeSessions } from './routes/account';
 import { purgeDeletedPlans } from './routes/plans';
 import { deliverQueuedSends } from './routes/sends';
 import { createSocketServer } from './socket-server';
-import { createEmptyState, type Account, type ApiState } from './state';
+import { createEmptyState, type Account, type ApiState, type Content } from './state';
 import { authenticateToken } from './tokens';
 
 export type { Switches } from './adapter';
@@ -34,6 +36,8 @@ export interface InMemoryApi {
   revokeAllSessions(): void;
   /** Runs the scheduled purge at the clock's time. */
   purgeDeletedPlans(): void;
+  /** Replaces the starter articles or reminders, as an editor would. */
+  publishContent(patch: Partial<Content>): void;
   /** While paused, sends stay Queued. */
   setWorkerPaused(isPaused: boolean): void;
 }
@@ -51,7 +55,9 @@ export function createInMemoryApi({
   state = createEmptyState(),
 }: InMemoryApiOptions): InMemoryApi {
   const socketServer = createSocketServer(findAccount);
-  const context: ApiContext = { state, clock, generateId, emitEvent: socketServer.emitEvent };
+  const { emitEvent } = socketServer;
+  const content = { ...articleList, ...reminderList } as Content;
+  const context: ApiContext = { state, content, clock, generateId, emitEvent };
   const routeRequest = createRouter(context);
   let isWorkerPaused = false;
 
@@ -90,6 +96,10 @@ export function createInMemoryApi({
     },
     revokeAllSessions: () => revokeSessions(context, () => true),
     purgeDeletedPlans: () => purgeDeletedPlans(context),
+    publishContent(patch) {
+      Object.assign(content, patch);
+      emitEvent('content.changed');
+    },
     setWorkerPaused(isPaused) {
       isWorkerPaused = isPaused;
       if (!isPaused) deliverQueuedSends(context);

@@ -1,10 +1,11 @@
 import type { Clock } from '@/shared/types/clock';
 import type { LiveEventName } from '@/shared/types/live-updates';
 
-import type { Account, ApiState, Session } from './state';
+import type { Account, ApiState, Content, Session } from './state';
 
 export interface ApiContext {
   state: ApiState;
+  content: Content;
   clock: Clock;
   generateId: () => string;
   /** Notifies the connected clients of `account`, or of every account when it is omitted. */

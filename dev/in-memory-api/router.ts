@@ -1,6 +1,7 @@
 import { HttpError } from './errors';
 import type { ApiContext, ApiRequest, ApiResponse, PublicRoutes } from './route';
 import { createAccountRoutes } from './routes/account';
+import { createContentRoutes } from './routes/content';
 import { PLACE_ROUTES } from './routes/places';
 import { createPlanRoutes } from './routes/plans';
 import { createSendRoutes } from './routes/sends';
@@ -14,6 +15,7 @@ export function createRouter(context: ApiContext): (request: ApiRequest) => ApiR
   const publicRoutes: PublicRoutes = {
     'GET /health': () => ({ status: 200, body: { status: 'ok' } }),
     ...PLACE_ROUTES,
+    ...createContentRoutes(context),
     ...createSignInRoutes(context),
   };
   const authenticatedRoutes = {

@@ -3,6 +3,8 @@ import type { components } from '@/shared/generated/api';
 
 export type Schemas = components['schemas'];
 
+export type Content = Schemas['ArticleList'] & Schemas['ReminderList'];
+
 export interface StoredRecord {
   record: Schemas['PlanRecord'];
   changeSequence: number;

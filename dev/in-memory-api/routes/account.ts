@@ -18,7 +18,7 @@ const accountPatchSchema = object({
 
 const deviceSchema = object({
   token: string().required(),
-  platform: string().required().oneOf(['ios', 'android']),
+  platform: string().required().oneOf(['ios', 'android', 'web']),
 });
 
 export function revokeSessions({ state }: ApiContext, isRevoked: (session: Session) => boolean): void {
@@ -36,8 +36,9 @@ export function createAccountRoutes(context: ApiContext): AuthenticatedRoutes {
       revokeSessions(context, ({ id }) => id === session.id);
       return NO_CONTENT;
     },
-    'DELETE /auth/other-sessions': (_request, { session }) => {
+    'DELETE /auth/other-sessions': (_request, { account, session }) => {
       revokeSessions(context, ({ id, authId }) => authId === session.authId && id !== session.id);
+      context.emitEvent('plans.changed', account);
       return NO_CONTENT;
     },
     'GET /account': (_request, { account }) => ({ status: 200, body: account.user }),

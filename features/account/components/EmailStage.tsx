@@ -39,7 +39,7 @@ export function EmailStage({ initialEmail, onContinue }: EmailStageProps): React
 
   return (
     <Screen
-      header={<ScreenHeader icon="x" />}
+      header={<ScreenHeader />}
       footer={
         <Button
           label="Email me a code"
