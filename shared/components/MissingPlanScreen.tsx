@@ -13,7 +13,7 @@ export function MissingPlanScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader />}>
       <EmptyState
-        icon="file"
+        icon="file-text"
         title="This plan isn’t here"
         message={`It may have been deleted, or belong to another account. Deleted plans are kept for ${LIMITS.deletedPlanRetentionDays} days.`}
       >

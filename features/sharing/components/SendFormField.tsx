@@ -1,3 +1,4 @@
+import type { FieldMetaProps } from 'formik';
 import type { ReactElement } from 'react';
 
 import { TextField, type TextFieldProps } from '@/shared/components/TextField';
@@ -11,7 +12,7 @@ interface SendFormFieldProps extends TextFieldProps {
 }
 
 export function SendFormField({ form, path, ...fieldProps }: SendFormFieldProps): ReactElement {
-  const { value, touched, error } = form.getFieldMeta<string>(path);
+  const { value, touched, error } = form.getFieldMeta(path) as FieldMetaProps<string>;
   // Leaving an empty field, to pick a contact for example, is not yet a mistake.
   const isErrorVisible = touched && (value !== '' || form.submitCount > 0);
   return (

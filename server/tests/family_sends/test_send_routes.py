@@ -10,7 +10,6 @@ from tests.support.factories import build_plan
 from tests.support.family_sends import NAN, SAM, PlanSender, build_recipients
 
 
-
 def test_send_returns_a_queued_send_for_each_recipient_in_order(sender, inbox):
     response = sender.send(SAM, NAN)
 
