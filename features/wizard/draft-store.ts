@@ -40,7 +40,8 @@ export interface DraftActions {
   discardIfEmpty(): Promise<void>;
 }
 
-export type DraftStore = StoreApi<DraftState & { actions: DraftActions }>;
+type Draft = DraftState & { actions: DraftActions };
+export type DraftStore = StoreApi<Draft>;
 
 export interface DraftOptions extends DefaultsContext {
   planId: string | null;
@@ -86,7 +87,7 @@ export function createDraftStore(options: DraftOptions): DraftStore {
   const saveMutex = new Mutex();
   let autosaveTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const store: DraftStore = createStore()(() => ({
+  const store: DraftStore = createStore<Draft>()(() => ({
     planId: options.planId,
     savedPlan: options.plan,
     answers: applyStepDefaults(getAnswers(options.plan), options.step, options),

@@ -8,11 +8,11 @@ import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
 import { LIMITS } from '@/shared/generated/reference';
 
-import { useAnswer, useDraftActions } from '../hooks/useDraft';
-import { useRemoveRow } from '../hooks/useRemoveRow';
 import { AnswerField } from './AnswerField';
 import { PresetChoices } from './PresetChoices';
 import { RowCard } from './RowCard';
+import { useAnswer, useDraftActions } from '../hooks/useDraft';
+import { useRemoveRow } from '../hooks/useRemoveRow';
 
 const MAX_COUNT = LIMITS.count.contacts;
 

@@ -15,9 +15,9 @@ import { MIN_TARGET_SIZE, SPACING } from '@/shared/constants/layout';
 import { LIMITS } from '@/shared/generated/reference';
 import { formatCount } from '@/shared/utils/text';
 
+import { AnswerField } from './AnswerField';
 import { useAnswer, useDraftActions, useSetAnswer } from '../hooks/useDraft';
 import { useRemoveRow } from '../hooks/useRemoveRow';
-import { AnswerField } from './AnswerField';
 
 const MAX_COUNT = LIMITS.count.kitItems;
 

@@ -10,9 +10,9 @@ import { ListRow } from '@/shared/components/ListRow';
 import { SPACING } from '@/shared/constants/layout';
 import { useTheme } from '@/shared/hooks/useTheme';
 
+import { AnswerField } from './AnswerField';
 import { useDraftActions } from '../hooks/useDraft';
 import { usePlaceSearch, type PlaceSearch } from '../hooks/usePlaceSearch';
-import { AnswerField } from './AnswerField';
 
 /** The typed text is always the answer. Picking a result only adds its spelling, state and coordinates. */
 export function PlaceSearchField(): ReactElement {

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import type { TextPreset } from '@/domain/plan-presets';
 import { showMessage } from '@/shared/utils/messages';
 
-import { useAnswer, useDraftStore, useSetAnswer } from '../hooks/useDraft';
 import { ChoiceChips, ChoiceRows } from './Choices';
+import { useAnswer, useDraftStore, useSetAnswer } from '../hooks/useDraft';
 
 interface PresetChoicesProps {
   /** The Formik path of the text that a preset fills. */

@@ -7,6 +7,8 @@ import { useServices } from '@/services/services-context';
 import { useSettings } from '@/services/settings';
 
 import { createDraftStore } from '../draft-store';
+import { ExitGuard } from './ExitGuard';
+import { StepForm } from './StepForm';
 import { useAndroidStepBack } from '../hooks/useAndroidStepBack';
 import { DraftContext } from '../hooks/useDraft';
 import { useDraftSync } from '../hooks/useDraftSync';
@@ -17,8 +19,6 @@ import { NameStep } from '../steps/NameStep';
 import { PropertyStep } from '../steps/PropertyStep';
 import { ReviewStep } from '../steps/ReviewStep';
 import { TriggersStep } from '../steps/TriggersStep';
-import { ExitGuard } from './ExitGuard';
-import { StepForm } from './StepForm';
 
 const STEP_COMPONENTS: Record<WizardStep, ComponentType> = {
   1: NameStep,
