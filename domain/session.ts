@@ -6,9 +6,12 @@ export type User = components['schemas']['User'];
  * - `expired`: the server no longer accepts the token. The plans stay visible and editable.
  * - `accountDeleted`: the plans stay visible until the user keeps or discards the local copies.
  */
-export type Session =
-  | { status: 'guest'; user: null }
-  | { status: 'signedIn' | 'expired' | 'accountDeleted'; user: User };
+interface AccountSession {
+  status: 'signedIn' | 'expired' | 'accountDeleted';
+  user: User;
+}
+
+export type Session = { status: 'guest'; user: null } | AccountSession;
 
 export type SessionEvent =
   | { type: 'signedIn'; user: User }
@@ -20,19 +23,25 @@ export type SessionEvent =
 
 export const GUEST_SESSION: Session = { status: 'guest', user: null };
 
+function isSessionOfUser(session: Session, userId: string): session is AccountSession {
+  return session.user?.id === userId;
+}
+
 /** Returns `session` itself when `event` does not apply to it. */
 export function reduceSession(session: Session, event: SessionEvent): Session {
   switch (event.type) {
     case 'signedIn':
       return { status: 'signedIn', user: event.user };
     case 'userUpdated':
-      return session.user?.id === event.user.id ? { ...session, user: event.user } : session;
+      return isSessionOfUser(session, event.user.id) ? { ...session, user: event.user } : session;
     case 'tokenRestored':
       return session.status === 'expired' ? { ...session, status: 'signedIn' } : session;
     case 'tokenLost':
       return session.status === 'signedIn' ? { ...session, status: 'expired' } : session;
     case 'accountDeleted':
-      return session.user?.id === event.userId ? { ...session, status: 'accountDeleted' } : session;
+      return isSessionOfUser(session, event.userId)
+        ? { ...session, status: 'accountDeleted' }
+        : session;
     case 'signedOut':
       return GUEST_SESSION;
   }

@@ -55,7 +55,11 @@ export async function openDataLayer(services: DataLayerServices): Promise<DataLa
 
   const sessionManager = createSessionManager({ ...services, store, onError });
   const { getToken, handleUnauthorized } = sessionManager;
-  const httpClient = createHttpClient({ ...services, getToken, onUnauthorized: handleUnauthorized });
+  const httpClient = createHttpClient({
+    ...services,
+    getToken,
+    onUnauthorized: handleUnauthorized,
+  });
   const dependencies = { ...services, store, httpClient, sessionManager, getToken, onError };
   const sync = createSyncEngine(dependencies);
   let unsubscribeFromConnectivity: (() => void) | undefined;

@@ -1,4 +1,8 @@
-import type { LiveConnectionOptions, LiveEventName, LiveUpdates } from '@/shared/types/live-updates';
+import type {
+  LiveConnectionOptions,
+  LiveEventName,
+  LiveUpdates,
+} from '@/shared/types/live-updates';
 
 export interface FakeLiveUpdates extends LiveUpdates {
   readonly openConnections: ReadonlySet<LiveConnectionOptions>;

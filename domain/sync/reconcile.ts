@@ -56,7 +56,7 @@ function reconcileRow(local: PlanRow, remote: PlanRecord, context: ReconcileCont
   if (!local.hasUnsyncedChanges || isLocalChangeAccepted(local, remote)) return [remoteRow];
 
   // The remote record is an earlier write from this device, whose response was lost.
-  if (local.mutationId !== null && remote.mutationId === local.mutationId) return [rebasedRow];
+  if (remote.mutationId === local.mutationId) return [rebasedRow];
 
   // A delete never removes an edit that its user has not seen, on either side.
   const remotePlan = getLivePlan(remote);

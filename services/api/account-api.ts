@@ -1,22 +1,15 @@
 import type { AxiosInstance } from 'axios';
 
-import type { Region } from '@/domain/regions';
 import type { User } from '@/domain/session';
+import type { components } from '@/shared/generated/api';
 
 import { getAuthorizationHeader } from './http-client';
 
-export interface CodeVerification {
-  email: string;
-  code: string;
-  region?: Region | null;
-}
+type Schemas = components['schemas'];
+type SignInResponse = Schemas['SignInResponse'];
 
-interface SignInResult {
-  token: string;
-  user: User;
-}
-
-export type AccountPatch = Partial<Pick<User, 'displayName' | 'region' | 'pushEnabled'>>;
+export type CodeVerification = Schemas['VerifyCodeRequest'];
+export type AccountPatch = Schemas['UpdateAccountRequest'];
 
 export async function requestCode(client: AxiosInstance, email: string): Promise<void> {
   await client.post('/auth/code', { email });
@@ -25,12 +18,12 @@ export async function requestCode(client: AxiosInstance, email: string): Promise
 export async function verifyCode(
   client: AxiosInstance,
   verification: CodeVerification,
-): Promise<SignInResult> {
-  return (await client.post<SignInResult>('/auth/verify', verification)).data;
+): Promise<SignInResponse> {
+  return (await client.post<SignInResponse>('/auth/verify', verification)).data;
 }
 
 export async function refreshToken(client: AxiosInstance): Promise<string> {
-  return (await client.post<{ token: string }>('/auth/refresh')).data.token;
+  return (await client.post<Schemas['TokenResponse']>('/auth/refresh')).data.token;
 }
 
 /** Takes the token explicitly, because the device has already signed out. */

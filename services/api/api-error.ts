@@ -1,6 +1,7 @@
 import { isCancel, type AxiosError, type AxiosResponse } from 'axios';
 
 import type { PlanRecord } from '@/domain/sync/reconcile';
+import type { components } from '@/shared/generated/api';
 
 /** The failures for which the server supplies no message. */
 const CLIENT_ERROR_MESSAGES = {
@@ -12,16 +13,16 @@ const CLIENT_ERROR_MESSAGES = {
 
 type ClientErrorCode = keyof typeof CLIENT_ERROR_MESSAGES;
 
-interface ErrorBody {
-  code: string;
-  message: string;
-  fieldErrors?: Record<string, string> | null;
-  currentRecord?: PlanRecord | null;
+type ApiErrorCode = components['schemas']['ErrorCode'] | ClientErrorCode;
+
+interface ErrorBody extends Omit<components['schemas']['ErrorBody'], 'code'> {
+  code: ApiErrorCode;
+  currentRecord?: PlanRecord;
 }
 
 /** A failed request. Branch on `code`; `message` is text for the user. */
 export class ApiError extends Error {
-  readonly code: string;
+  readonly code: ApiErrorCode;
   readonly fieldErrors: Record<string, string>;
   /** The server's record, for `version_conflict`. */
   readonly currentRecord: PlanRecord | null;

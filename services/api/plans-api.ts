@@ -2,19 +2,16 @@ import type { AxiosInstance } from 'axios';
 
 import type { PlanRow } from '@/domain/sync/plan-row';
 import type { PlanRecord } from '@/domain/sync/reconcile';
+import type { components } from '@/shared/generated/api';
 
-interface PlanPage {
-  records: PlanRecord[];
-  cursor: number;
-  hasMore: boolean;
-}
+type PlanChanges = components['schemas']['PlanChanges'];
 
 export async function fetchPlanChanges(
   client: AxiosInstance,
   since: number,
   signal: AbortSignal,
-): Promise<PlanPage> {
-  return (await client.get<PlanPage>('/plans', { params: { since }, signal })).data;
+): Promise<PlanChanges> {
+  return (await client.get<PlanChanges>('/plans', { params: { since }, signal })).data;
 }
 
 /** Sends the row's state: DELETE for a deleted row, otherwise PUT. */

@@ -1,9 +1,9 @@
 import type { Session } from '@/domain/session';
 
 import { useDataLayer, useLocalState } from '../data-layer-context';
+import type { SessionCommands } from './session-commands';
 import { useVisiblePlans } from '../plans/plan-hooks';
 import type { StoredPlan } from '../plans/stored-plan';
-import type { SessionCommands } from './session-commands';
 
 export type { Session, User } from '@/domain/session';
 

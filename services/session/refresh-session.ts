@@ -5,8 +5,8 @@ import { jwtDecode } from 'jwt-decode';
 import type { LocalStore } from '@/repositories/local-store';
 import type { Clock } from '@/shared/types/clock';
 
-import { fetchAccount, refreshToken } from '../api/account-api';
 import type { SessionManager } from './session-manager';
+import { fetchAccount, refreshToken } from '../api/account-api';
 
 /** A token lasts 90 days, so a device that opens the app every two months stays signed in. */
 const REFRESH_MARGIN_MS = 60 * 24 * 60 * 60 * 1000;

@@ -5,9 +5,9 @@ import { changeRowOwner } from '@/domain/sync/plan-row';
 import { getOwnedRows, getWriteQueue, isRowOfDeletedAccount } from '@/domain/sync/row-selection';
 import type { LocalChanges, LocalState, LocalStore } from '@/repositories/local-store';
 
+import type { SessionManager } from './session-manager';
 import * as accountApi from '../api/account-api';
 import { ApiError } from '../api/api-error';
-import type { SessionManager } from './session-manager';
 
 /** The commands that need the server reject with `ApiError`. */
 export interface SessionCommands {
@@ -91,7 +91,9 @@ export function createSessionCommands(options: SessionCommandOptions): SessionCo
       if (user === null) throw new Error('Cannot delete an account: session is guest.');
       // The copies must include edits from other devices, which the server is about to erase.
       if (keepLocalCopies) await syncNow();
-      await accountApi.deleteAccount(httpClient).catch(ignoreAccountDeleted);
+      if (store.getState().session.status !== 'accountDeleted') {
+        await accountApi.deleteAccount(httpClient).catch(ignoreAccountDeleted);
+      }
       if (store.getState().session.user?.id !== user.id) return;
       await store.transact((state) => {
         const session = reduceSession(state.session, { type: 'accountDeleted', userId: user.id });

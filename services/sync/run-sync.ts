@@ -11,7 +11,8 @@ import { fetchPlanChanges, sendPlanRow } from '../api/plans-api';
 
 /** After this many conflicts the sync fails, so that competing devices back off. */
 const MAX_CONFLICTS_PER_SYNC = 5;
-const REFUSAL_STATUSES = [413, 422];
+/** The statuses that concern one plan. Any other failure would recur for the next plan too. */
+const REFUSAL_STATUSES = [400, 404, 413, 422];
 
 export interface SyncContext extends ReconcileContext {
   store: LocalStore;

@@ -10,9 +10,9 @@ import {
   type LiveUpdates,
 } from '@/shared/types/live-updates';
 
-import { ApiError } from '../api/api-error';
 import { runSync, type SyncContext } from './run-sync';
 import { createSyncScheduler, type SyncScheduler } from './sync-scheduler';
+import { ApiError } from '../api/api-error';
 
 export interface SyncProgress {
   /** `unreachable` and `failed` describe the last attempt; the engine retries by itself. */
