@@ -1,4 +1,4 @@
-export const TICK_LIFETIME_MS = 24 * 60 * 60 * 1000;
+const TICK_LIFETIME_MS = 24 * 60 * 60 * 1000;
 
 export interface ActionTick {
   planId: string;
@@ -7,7 +7,7 @@ export interface ActionTick {
 }
 
 /** The absolute difference also expires a tick that a wrong clock dated in the future. */
-export function dropExpiredTicks(ticks: ActionTick[], now: Date): ActionTick[] {
+function dropExpiredTicks(ticks: ActionTick[], now: Date): ActionTick[] {
   return ticks.filter(
     ({ tickedAt }) => Math.abs(now.getTime() - Date.parse(tickedAt)) < TICK_LIFETIME_MS,
   );

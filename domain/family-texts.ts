@@ -28,7 +28,10 @@ function buildTravelTexts({ name, route }: Destination): FamilyText[] {
 }
 
 function buildShelteringText({ property, trigger }: Plan): FamilyText {
-  const location = joinParts([property.label, describeAddress(property)], ', ') ?? 'our place';
+  // The label defaults to the town, and means little to a reader who has the street address.
+  const hasOwnLabel = !property.address && property.label !== property.locality;
+  const location =
+    joinParts([hasOwnLabel && property.label, describeAddress(property)], ', ') ?? 'our place';
   const backupSentence = trigger.backupShelter
     ? ` Backup shelter: ${endSentence(trigger.backupShelter)}`
     : '';

@@ -7,10 +7,9 @@ import { OfficialSiteBanner } from '@/features/official-links';
 import { FamilyCopyNotice, ShareActions } from '@/features/sharing';
 import { usePlan, type StoredPlan } from '@/services/plans';
 import { Button } from '@/shared/components/Button';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { MissingPlanScreen } from '@/shared/components/MissingPlanScreen';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenHeader } from '@/shared/components/ScreenHeader';
-import { LIMITS } from '@/shared/generated/reference';
 import type { RootScreenProps } from '@/shared/types/navigation';
 
 import { PlanCheck } from '../components/PlanCheck';
@@ -23,32 +22,9 @@ import { TravelStateSwitcher } from '../components/TravelStateSwitcher';
 import { usePlanActions } from '../hooks/usePlanActions';
 import { useWarningsState } from '../hooks/useWarningsState';
 
-export function PlanDetailScreen({
-  route,
-  navigation,
-}: RootScreenProps<'PlanDetail'>): ReactElement {
+export function PlanDetailScreen({ route }: RootScreenProps<'PlanDetail'>): ReactElement {
   const storedPlan = usePlan(route.params.planId);
-  if (storedPlan) return <PlanDetail storedPlan={storedPlan} />;
-
-  return (
-    <Screen header={<ScreenHeader />}>
-      <EmptyState
-        icon="file-text"
-        title="This plan isn’t here"
-        message={`It may have been deleted, or belong to another account. Deleted plans are kept for ${LIMITS.deletedPlanRetentionDays} days.`}
-      >
-        <Button
-          label="Go to your plans"
-          onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
-        />
-        <Button
-          label="Recently deleted"
-          variant="text"
-          onPress={() => navigation.navigate('RecentlyDeleted')}
-        />
-      </EmptyState>
-    </Screen>
-  );
+  return storedPlan ? <PlanDetail storedPlan={storedPlan} /> : <MissingPlanScreen />;
 }
 
 function PlanDetail({ storedPlan }: { storedPlan: StoredPlan }): ReactElement {
