@@ -60,7 +60,10 @@ export const test = base.extend<ScreenFixtures & ScreenOptions>({
       await page.waitForTimeout(SETTLE_TIME_MS);
       if (isFullHeight) {
         const height = viewport.height + (await getHiddenHeight(page));
-        await page.setViewportSize({ ...viewport, height: Math.min(height, MAX_SCREENSHOT_HEIGHT) });
+        await page.setViewportSize({
+          ...viewport,
+          height: Math.min(height, MAX_SCREENSHOT_HEIGHT),
+        });
         await page.waitForTimeout(SETTLE_TIME_MS);
       }
       const variant = project.name.replace('screens-', '');

@@ -21,7 +21,10 @@ import {
 import { startMailServer } from './mail-server';
 
 function serveSite(project: string, port: number): void {
-  createServer(sirv(`${project}/${SITE_DIRECTORY}`, { single: true })).listen(port, 'localhost');
+  createServer(sirv(`${project}/${SITE_DIRECTORY}`, { single: true, dev: true })).listen(
+    port,
+    'localhost',
+  );
 }
 
 const environment = getServerEnvironment();
