@@ -6,7 +6,7 @@ from wtforms import BooleanField, Field, FieldList, SelectField
 
 
 def format_time(value: time | datetime) -> str:
-    return f"{value:%I:%M %p}".lstrip("0").lower()
+    return f"{value:%I:%M}\N{NO-BREAK SPACE}{value:%p}".lstrip("0").lower()
 
 
 def format_schedule(day: date, repeats_yearly: bool) -> str:

@@ -10,7 +10,7 @@ def register_feature(app: OpenAPI) -> None:
         SESSION_COOKIE_NAME="saltbush_admin",
         SESSION_COOKIE_PATH=blueprint.url_prefix,
         PERMANENT_SESSION_LIFETIME=SESSION_LIFETIME,
-        # Otherwise every public API response would renew the cookie and vary on it.
+        # Otherwise a slow preview response could overwrite a newer cookie with its own.
         SESSION_REFRESH_EACH_REQUEST=False,
         # A CSRF token lasts as long as its session, so a long edit can still be saved.
         WTF_CSRF_TIME_LIMIT=None,

@@ -22,6 +22,7 @@ def test_web_and_phone_links_are_rendered(url):
         "[Go][ref]\n\n[ref]: javascript:alert(1)",
         "<javascript:alert(1)>",
         "[Go](data:text/html,x)",
+        "[Go](tel:*21*000#)",
         "[Go](//example.com)",
         "[Go](/admin/sign-out)",
         "https://example.com",

@@ -16,7 +16,7 @@ STATUS_CHOICES = [SelectChoice(status) for status in ContentStatus]
 class FilterForm(Form):
     search = SearchField("Search", filters=[normalize_line])
     status = SelectField(
-        "Status", choices=[SelectChoice("", "Not deleted"), *STATUS_CHOICES], default=""
+        "Status", choices=[SelectChoice("", "All but deleted"), *STATUS_CHOICES], default=""
     )
     page = IntegerField(validators=[NumberRange(1, MAX_PAGE_NUMBER)], default=1)
 

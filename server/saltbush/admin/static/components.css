@@ -117,6 +117,11 @@
   color: inherit;
 }
 
+.error-list {
+  padding: 0;
+  list-style: none;
+}
+
 .badge {
   display: inline-flex;
   align-items: center;

@@ -40,6 +40,14 @@ legend {
 
 .control[aria-invalid='true'] {
   border: 2px solid var(--danger);
+  outline-color: var(--danger);
+}
+
+select.control {
+  padding-right: 40px;
+  background: var(--surface) url('chevron-down.svg') no-repeat right 12px center / 20px;
+  appearance: none;
+  text-overflow: ellipsis;
 }
 
 textarea.control {
@@ -50,6 +58,10 @@ textarea.control {
   font-size: 1.5rem;
   font-weight: 600;
   letter-spacing: 0.2em;
+}
+
+.field-help:not(:has(p)) {
+  display: none;
 }
 
 .field-error {
@@ -182,8 +194,14 @@ html:has(.action-bar) {
     padding-inline: 12px;
   }
 
-  .wide-label {
-    font-size: 0;
-    margin-left: -8px;
+  .filters .button {
+    flex: 1 0 100%;
+  }
+}
+
+/* With very large text or a short window, a sticky bar would cover the field being edited. */
+@media (max-width: 22em), (max-height: 30em) {
+  .action-bar {
+    position: static;
   }
 }

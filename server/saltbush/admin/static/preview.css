@@ -14,20 +14,23 @@
 }
 
 .preview-title {
-  font-size: 1.75rem;
+  font-size: 2rem;
   font-weight: 700;
   line-height: 1.15;
   letter-spacing: -0.02em;
 }
 
+.preview-topic {
+  color: var(--accent);
+}
+
 .preview-summary {
   color: var(--text-secondary);
-  font-size: 1.125rem;
 }
 
 .prose {
   font-size: 1.125rem;
-  line-height: 1.5;
+  line-height: 1.45;
 }
 
 .prose > * + *,
@@ -39,6 +42,20 @@
   margin-top: 28px;
   font-size: 1.25rem;
   font-weight: 600;
+}
+
+.prose :is(h3, h4, h5, h6) {
+  font-size: inherit;
+}
+
+.prose a {
+  font-weight: 600;
+}
+
+/* Outfit has no italic, so the app sets emphasis in a heavier weight. */
+.prose em {
+  font-style: normal;
+  font-weight: 500;
 }
 
 .prose :is(ul, ol) {
@@ -55,7 +72,6 @@
 }
 
 .prose blockquote {
-  margin-bottom: 20px;
   padding: 16px;
   border-radius: 16px;
   background: var(--accent-container);

@@ -23,7 +23,7 @@
 {% endmacro %}
 
 {% macro article_tile(topic, icon_name) %}
-  {% set tone = {'DuringFire': 'caution', 'UnderstandingWarnings': 'info'}.get(topic, 'accent') %}
+  {% set tone = {'DuringFire': 'caution', 'AfterFire': 'muted', 'UnderstandingWarnings': 'info'}.get(topic, 'accent') %}
   <span class="tile tone-{{ tone }}">{{ icon(icon_name) }}</span>
 {% endmacro %}
 

@@ -1,7 +1,7 @@
 {% from 'admin/components.html' import banner, icon %}
 
 {% macro field_help(field) %}
-  <div id="{{ field.id }}-help">
+  <div id="{{ field.id }}-help" class="field-help">
     {# A FieldList's errors also nest its rows' errors, which the rows show themselves. #}
     {% for error in field.errors if error is string %}
       <p class="field-error">{{ icon('alert-circle') }} {{ error }}</p>

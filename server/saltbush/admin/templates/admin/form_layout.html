@@ -32,9 +32,12 @@
   {% if form.errors | reject('eq', 'csrf_token') | list %}
     {% call banner('caution', 'alert-circle', role='alert') %}
       <p><strong>Not saved yet.</strong> Check these:</p>
-      <ul>
+      <ul class="error-list stack stack-tight">
         {% for field in form if field.errors and field.name != 'csrf_token' %}
-          <li><a href="#{{ field.id }}">{{ field.label.text }}</a></li>
+          <li>
+            <a href="#{{ field.id }}">{{ field.label.text }}</a>:
+            {{ field.errors | select('string') | first | default('Each one needs a name and a full address.') }}
+          </li>
         {% endfor %}
       </ul>
     {% endcall %}
@@ -82,7 +85,7 @@
         {% endif %}
         {% if item and item.status != 'Deleted' %}
           <a class="button button-quiet button-danger" href="{{ url_for('.delete_item', kind=kind.name, item_id=item.id) }}">
-            {{ icon('trash-2') }} <span class="wide-label">Delete</span>
+            {{ icon('trash-2') }} Delete
           </a>
         {% endif %}
       </div>
