@@ -11,8 +11,8 @@ import { NOTICES } from '@/shared/generated/reference';
 import { useIsLargeText } from '@/shared/hooks/useTextStyle';
 import { ColorSchemeContext } from '@/shared/hooks/useTheme';
 
-import { useKeepAwake } from '../hooks/useKeepAwake';
 import { PracticeHeader } from './PracticeHeader';
+import { useKeepAwake } from '../hooks/useKeepAwake';
 
 interface ActionFrameProps extends Pick<ComponentProps<typeof Screen>, 'scrollRef' | 'children'> {
   closeIcon: 'x' | 'arrow-left';

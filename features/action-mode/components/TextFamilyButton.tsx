@@ -7,8 +7,8 @@ import type { Destination, Plan } from '@/domain/plan';
 import { getContactName } from '@/domain/plan-summary';
 import { useServices } from '@/services/services-context';
 import { Button } from '@/shared/components/Button';
-import { CheckboxRow } from '@/shared/components/SelectionRows';
 import { SectionHeader } from '@/shared/components/SectionHeader';
+import { CheckboxRow } from '@/shared/components/SelectionRows';
 import { Sheet } from '@/shared/components/Sheet';
 import { showErrorMessage } from '@/shared/utils/messages';
 

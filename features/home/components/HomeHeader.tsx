@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SessionBanner } from '@/features/account';
 import { OfficialSiteBanner } from '@/features/official-links';
 import { AppText } from '@/shared/components/AppText';
 import { IconButton } from '@/shared/components/IconButton';
@@ -43,13 +42,12 @@ export function HomeHeader({
         <IconButton icon="plus" label="New plan" variant="primary" onPress={onCreatePlan} />
       </View>
       {isLargeText && <OfficialSiteBanner />}
-      <SessionBanner />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingHorizontal: SPACING.gutter },
+  header: { gap: SPACING.md },
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   planCount: { flex: 1 },
 });

@@ -77,7 +77,7 @@ export function PlanCard({ storedPlan, isReviewDue }: PlanCardProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, gap: 0, marginHorizontal: SPACING.gutter },
+  card: { padding: 0, gap: 0 },
   link: { gap: SPACING.md, padding: SPACING.lg },
   linkRow: { flexDirection: 'row', alignItems: 'center' },
   // The badge wraps under the text when the two do not fit on one line.

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sortPlans } from '@/domain/plan-order';
 import { isYearlyReviewDue } from '@/domain/yearly-review';
+import { SessionBanner } from '@/features/account';
 import { NextReminder } from '@/features/reminders';
 import { PlanLimitError, useIsAtPlanLimit, usePlans } from '@/services/plans';
 import { useNow } from '@/services/useNow';
@@ -46,8 +47,12 @@ export function HomeScreen(): ReactElement {
     <Screen isScrollable={false} isUnderStatusBar>
       <FlatList
         data={plans}
-        renderItem={({ item }) => (
-          <PlanCard storedPlan={item} isReviewDue={isYearlyReviewDue(item.plan, now)} />
+        renderItem={({ item, index }) => (
+          <View style={styles.cell}>
+            <PlanCard storedPlan={item} isReviewDue={isYearlyReviewDue(item.plan, now)} />
+            {/* After the first card, so that it never pushes "Use this plan now" off the screen. */}
+            {index === 0 && <SessionBanner />}
+          </View>
         )}
         initialNumToRender={INITIAL_CARD_COUNT}
         onScroll={(event) => updateScrollPosition(event.nativeEvent)}
@@ -60,7 +65,8 @@ export function HomeScreen(): ReactElement {
           />
         }
         ListEmptyComponent={
-          <View style={styles.gutters}>
+          <View style={styles.cell}>
+            <SessionBanner />
             <EmptyState
               title="No plans yet"
               message="Decide when to leave, where to go and what to take. It takes about 15 minutes."
@@ -70,7 +76,6 @@ export function HomeScreen(): ReactElement {
           </View>
         }
         ListFooterComponent={<NextReminder />}
-        ListFooterComponentStyle={styles.gutters}
       />
       {scrollPosition !== 'top' && <PinnedBar hasToolbar={scrollPosition === 'pastToolbar'} />}
     </Screen>
@@ -78,6 +83,6 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingBottom: SPACING.xxl },
-  gutters: { paddingHorizontal: SPACING.gutter },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xxl },
+  cell: { gap: SPACING.md },
 });
