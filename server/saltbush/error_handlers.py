@@ -4,6 +4,7 @@ import logging
 from http import HTTPStatus
 
 from flask import Flask, Response
+from flask_limiter import RateLimitExceeded
 from pydantic import ValidationError
 from sqlalchemy import exc as database_errors
 from werkzeug.exceptions import HTTPException
@@ -13,9 +14,11 @@ from saltbush.errors import (
     InternalError,
     NotFoundError,
     PayloadTooLargeError,
+    RateLimitedError,
     ServiceUnavailableError,
     ValidationFailedError,
 )
+from saltbush.rate_limits import get_time_until_reset
 from saltbush.responses import create_json_response
 
 logger = logging.getLogger(__name__)
@@ -30,6 +33,7 @@ ERROR_TYPE_BY_STATUS: dict[int, type[ApiError]] = {
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, _create_error_response)
     app.register_error_handler(HTTPException, _handle_http_error)
+    app.register_error_handler(RateLimitExceeded, _handle_ip_limit)
     app.register_error_handler(database_errors.OperationalError, _handle_database_outage)
     app.register_error_handler(database_errors.InterfaceError, _handle_database_outage)
     app.register_error_handler(database_errors.TimeoutError, _handle_database_outage)
@@ -53,6 +57,10 @@ def _handle_http_error(error: HTTPException) -> Response:
     status = error.code or HTTPStatus.INTERNAL_SERVER_ERROR
     api_error = ERROR_TYPE_BY_STATUS.get(status, ApiError)()
     return create_json_response(api_error.serialize_body(), status)
+
+
+def _handle_ip_limit(_error: RateLimitExceeded) -> Response:
+    return _create_error_response(RateLimitedError(get_time_until_reset()))
 
 
 def _handle_database_outage(error: Exception) -> Response:

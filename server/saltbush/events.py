@@ -6,9 +6,9 @@ from urllib.parse import urlsplit
 from uuid import UUID
 
 from flask import Flask
-from flask_socketio import ConnectionRefusedError as SocketRefusedError
 from flask_socketio import SocketIO, join_room
 from socketio import RedisManager
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from saltbush.auth.authentication import authenticate_token
 from saltbush.config import Settings
@@ -30,12 +30,13 @@ def init_events(app: Flask, settings: Settings) -> None:
         is_same_host = urlsplit(origin or "").netloc == environ.get("HTTP_HOST")
         return is_same_host or origin in settings.allowed_origins
 
-    socketio.init_app(
+    # The type stubs lack `transports` and the callable form of `cors_allowed_origins`.
+    socketio.init_app(  # type: ignore[call-arg]
         app,
         async_mode="gevent",
         # Long polling would need sticky sessions across workers.
         transports=["websocket"],
-        cors_allowed_origins=is_allowed_origin,
+        cors_allowed_origins=is_allowed_origin,  # type: ignore[arg-type]
         max_http_buffer_size=4096,
         client_manager=RedisManager(
             settings.redis_url,

@@ -4,14 +4,17 @@ from datetime import timedelta
 from time import time
 
 from flask import Flask
-from flask_limiter import Limiter, RequestLimit
+from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
 from saltbush.config import Settings, get_settings
-from saltbush.errors import RateLimitedError
 from saltbush.redis_options import REDIS_TIMEOUTS
 
-limiter = Limiter(get_remote_address)
+# Without auto_check, sync requests skip the limiter, and a limit applies only in a `with` block.
+limiter = Limiter(get_remote_address, auto_check=False)
+limit_sign_in_by_ip = limiter.shared_limit(
+    lambda: get_settings().sign_in_ip_rate_limit, scope="sign-in"
+)
 
 
 def init_rate_limits(app: Flask, settings: Settings) -> None:
@@ -25,10 +28,7 @@ def init_rate_limits(app: Flask, settings: Settings) -> None:
     limiter.init_app(app)
 
 
-def _raise_rate_limited(limit: RequestLimit) -> None:
-    raise RateLimitedError(timedelta(seconds=limit.reset_at - time()))
-
-
-limit_sign_in_by_ip = limiter.shared_limit(
-    lambda: get_settings().sign_in_ip_rate_limit, scope="sign-in", on_breach=_raise_rate_limited
-)
+def get_time_until_reset() -> timedelta:
+    """Return the wait that the limit which this request exceeded imposes."""
+    reset_time = max(limit.reset_at for limit in limiter.current_limits if limit.breached)
+    return timedelta(seconds=reset_time - time())

@@ -19,6 +19,8 @@ from pydantic_core import PydanticCustomError
 
 from saltbush.reference import LIMITS
 
+INVALID_EMAIL_MESSAGE = "Enter an email like name@example.com."
+
 
 class ApiModel(BaseModel):
     """A JSON body in camelCase. Unknown keys are refused, because dropping them loses data."""
@@ -40,7 +42,7 @@ class QueryModel(ApiModel):
 
     @classmethod
     @cache
-    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:
+    def model_json_schema(cls, *args: Any, **kwargs: Any) -> dict[str, Any]:  # type: ignore[override]
         """Cached, because flask-openapi3 asks for the schema on every request."""
         return super().model_json_schema(*args, **kwargs)
 
@@ -57,7 +59,10 @@ def normalize_email(value: str) -> str:
             value.strip(), allow_display_name=True, allow_smtputf8=False, check_deliverability=False
         )
     except EmailNotValidError as error:
-        raise PydanticCustomError("email", "Enter an email like name@example.com.") from error
+        raise PydanticCustomError("email", INVALID_EMAIL_MESSAGE) from error
+    # In a header, "=?" starts an encoded word, which would turn into another address.
+    if "=?" in result.local_part:
+        raise PydanticCustomError("email", INVALID_EMAIL_MESSAGE)
     return f"{result.local_part}@{result.ascii_domain}".lower()
 
 

@@ -24,18 +24,18 @@ session_blueprint = create_authenticated_blueprint("sessions", __name__)
 
 
 @sign_in_blueprint.post("/auth/code", responses={204: None})
-@limit_sign_in_by_ip
 def request_code(body: RequestCodeRequest) -> Response:
     """Email a sign-in code. The answer is the same for known and unknown addresses."""
-    send_sign_in_code(body.email, CodePurpose.RESIDENT)
+    with limit_sign_in_by_ip:
+        send_sign_in_code(body.email, CodePurpose.RESIDENT)
     return create_empty_response()
 
 
 @sign_in_blueprint.post("/auth/verify", responses={200: SignInResponse})
-@limit_sign_in_by_ip
 def verify_code(body: VerifyCodeRequest) -> Response:
     """Exchange a code for a token. The first sign-in creates the user."""
-    verify_sign_in_code(body.email, body.code, CodePurpose.RESIDENT)
+    with limit_sign_in_by_ip:
+        verify_sign_in_code(body.email, body.code, CodePurpose.RESIDENT)
     user = get_or_create_user(body.email, body.region)
     token = sessions.create_session(user)
     db.session.commit()

@@ -59,10 +59,14 @@ class PlaceIndex:
         return [entry.place for entry in best]
 
 
+def read_places() -> list[PlaceRow]:
+    with PLACES_PATH.open(encoding="utf-8", newline="") as file:
+        return [PlaceRow(**row) for row in csv.DictReader(file)]
+
+
 @cache
 def load_place_index() -> PlaceIndex:
-    with PLACES_PATH.open(encoding="utf-8", newline="") as file:
-        return PlaceIndex(PlaceRow(**row) for row in csv.DictReader(file))
+    return PlaceIndex(read_places())
 
 
 def _create_entries(place: PlaceRow) -> Iterator[IndexEntry]:

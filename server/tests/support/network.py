@@ -1,14 +1,19 @@
 import socket
 import time
+from collections.abc import Callable
+from typing import TypeVar
+
+T = TypeVar("T")
 
 
-def find_free_port():
+def find_free_port() -> int:
     with socket.socket() as listener:
         listener.bind(("127.0.0.1", 0))
-        return listener.getsockname()[1]
+        port: int = listener.getsockname()[1]
+        return port
 
 
-def wait_until(condition, timeout_seconds=60):
+def wait_until(condition: Callable[[], T], timeout_seconds: float = 60) -> T:
     """Poll for a state that another process produces, and return the first truthy result."""
     deadline = time.monotonic() + timeout_seconds
     while not (result := condition()):
