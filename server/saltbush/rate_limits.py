@@ -10,8 +10,7 @@ from flask_limiter.util import get_remote_address
 from saltbush.config import Settings, get_settings
 from saltbush.redis_options import REDIS_TIMEOUTS
 
-# Without auto_check, sync requests skip the limiter, and a limit applies only in a `with` block.
-limiter = Limiter(get_remote_address, auto_check=False)
+limiter = Limiter(get_remote_address)
 limit_sign_in_by_ip = limiter.shared_limit(
     lambda: get_settings().sign_in_ip_rate_limit, scope="sign-in"
 )
