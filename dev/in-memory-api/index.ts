@@ -90,7 +90,9 @@ export function createInMemoryApi({
       };
     },
     getSignInCode(email) {
-      const message = state.outbox.findLast(({ kind, to }) => kind === 'signInCode' && to === email);
+      const message = state.outbox.findLast(
+        ({ kind, to }) => kind === 'signInCode' && to === email,
+      );
       if (message?.kind !== 'signInCode') throw new Error(`No sign-in code was sent to ${email}.`);
       return message.code;
     },

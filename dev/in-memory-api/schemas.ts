@@ -9,7 +9,9 @@ export const emailSchema = string()
   .transform((text: string) => parseEmailInput(text)?.address ?? '')
   .required('Enter a valid email address.');
 
-export const regionSchema = mixed<Region>().oneOf(Object.keys(REGIONS) as Region[]).nullable();
+export const regionSchema = mixed<Region>()
+  .oneOf(Object.keys(REGIONS) as Region[])
+  .nullable();
 
 export function createTextSchema(maxLength: number): StringSchema {
   return string().test(

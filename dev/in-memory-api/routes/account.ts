@@ -21,7 +21,10 @@ const deviceSchema = object({
   platform: string().required().oneOf(['ios', 'android', 'web']),
 });
 
-export function revokeSessions({ state }: ApiContext, isRevoked: (session: Session) => boolean): void {
+export function revokeSessions(
+  { state }: ApiContext,
+  isRevoked: (session: Session) => boolean,
+): void {
   state.sessions = state.sessions.filter((session) => !isRevoked(session));
 }
 

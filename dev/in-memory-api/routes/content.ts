@@ -19,7 +19,8 @@ function createConditionalResponse(request: ApiRequest, body: object): ApiRespon
 
 export function createContentRoutes({ content }: ApiContext): PublicRoutes {
   return {
-    'GET /articles': (request) => createConditionalResponse(request, { articles: content.articles }),
+    'GET /articles': (request) =>
+      createConditionalResponse(request, { articles: content.articles }),
     'GET /reminders': (request) => {
       const region = validateInput(regionSchema.required(), request.query.get('region'));
       const reminders = content.reminders.filter((reminder) => reminder.region === region);

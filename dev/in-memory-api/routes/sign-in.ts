@@ -40,7 +40,11 @@ function generateDigits(): string {
 function consumeCode(attempts: SignInAttempts, digits: string, now: number): void {
   enforceRateLimit(FAILURE_LIMIT, attempts.failureTimes, now);
   const code = attempts.activeCode;
-  if (code?.digits === digits && code.expiresAt > now && code.failureCount < MAX_FAILURES_PER_CODE) {
+  if (
+    code?.digits === digits &&
+    code.expiresAt > now &&
+    code.failureCount < MAX_FAILURES_PER_CODE
+  ) {
     attempts.activeCode = null;
     return;
   }

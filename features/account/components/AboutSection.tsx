@@ -27,7 +27,11 @@ export function AboutSection(): ReactElement {
             onPress={() => void updateSettings({ crashReportsEnabled: !crashReportsEnabled })}
           />
         )}
-        <ListRow icon="database" title="Data credits" onPress={() => navigation.navigate('Credits')} />
+        <ListRow
+          icon="database"
+          title="Data credits"
+          onPress={() => navigation.navigate('Credits')}
+        />
       </RowGroup>
     </>
   );

@@ -72,7 +72,11 @@ export function EmailStage({ initialEmail, onContinue }: EmailStageProps): React
       />
       <RowGroup>
         {/* The system may close the app while the user is away reading the email. */}
-        <ListRow icon="hash" title="I already have a code" onPress={() => submitEmail(onContinue)} />
+        <ListRow
+          icon="hash"
+          title="I already have a code"
+          onPress={() => submitEmail(onContinue)}
+        />
         <ListRow
           icon="lock"
           title="How we use your details"

@@ -22,7 +22,9 @@ export function KeepCopiesSheet({ copies }: { copies: StoredPlan[] }): ReactElem
     <Sheet
       isOpen
       onClose={keep.mutate}
-      title={status === 'accountDeleted' ? 'Your account was deleted' : 'Plans from your old account'}
+      title={
+        status === 'accountDeleted' ? 'Your account was deleted' : 'Plans from your old account'
+      }
       message={
         hasCopies
           ? `This device still has ${formatCount(copies.length, 'plan')} from that account. If you remove a plan here, you can’t get it back.`

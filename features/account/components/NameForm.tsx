@@ -17,7 +17,10 @@ interface NameFormProps {
 
 export function NameForm({ initialName, onChange, onSaved }: NameFormProps): ReactElement {
   const [name, setName] = useState(initialName);
-  const update = useMutation({ mutationFn: useSessionCommands().updateAccount, onSuccess: onSaved });
+  const update = useMutation({
+    mutationFn: useSessionCommands().updateAccount,
+    onSuccess: onSaved,
+  });
   const isTooLong = countCodePoints(name.trim()) > LIMITS.length.shortText;
   const saveError = update.error ? describeError(update.error) : undefined;
 

@@ -22,7 +22,10 @@ export function PlanNameList({ storedPlans }: { storedPlans: StoredPlan[] }): Re
         />
       ))}
       {hiddenCount > 0 && (
-        <ListRow title={`And ${formatCount(hiddenCount, 'more plan')}`} titleColor="textSecondary" />
+        <ListRow
+          title={`And ${formatCount(hiddenCount, 'more plan')}`}
+          titleColor="textSecondary"
+        />
       )}
     </RowGroup>
   );

@@ -22,7 +22,12 @@ export function SignOutRow(): ReactElement {
 
   return (
     <>
-      <ListRow icon="log-out" tone="neutral" title="Sign out" onPress={() => setIsSheetOpen(true)} />
+      <ListRow
+        icon="log-out"
+        tone="neutral"
+        title="Sign out"
+        onPress={() => setIsSheetOpen(true)}
+      />
       <ConfirmSheet
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}

@@ -12,7 +12,10 @@ export function useCountdown(durationSeconds: number): Countdown {
 
   useEffect(() => {
     if (!isRunning) return;
-    const timer = setInterval(() => setRemainingSeconds((seconds) => Math.max(seconds - 1, 0)), 1000);
+    const timer = setInterval(
+      () => setRemainingSeconds((seconds) => Math.max(seconds - 1, 0)),
+      1000,
+    );
     return () => clearInterval(timer);
   }, [isRunning]);
 

@@ -46,7 +46,9 @@ function Comparison({ copy, source, onResolved }: ComparisonProps): ReactElement
     <Screen
       header={<ScreenHeader caption={getPlanName(source?.plan ?? copyPlan)} />}
       footer={
-        source && <Button label="Keep both" variant="secondary" onPress={() => resolve('keepBoth')} />
+        source && (
+          <Button label="Keep both" variant="secondary" onPress={() => resolve('keepBoth')} />
+        )
       }
     >
       <ScreenTitle
