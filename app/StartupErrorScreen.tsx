@@ -8,7 +8,7 @@ import { DatabaseInUseError } from '@/shared/types/database';
 import { ErrorScreen } from './ErrorScreen';
 
 const DATABASE_IN_USE_TEXT = {
-  title: 'Saltbush is open in another tab',
+  title: 'Open in another tab',
   message: 'Carry on there, or close that tab and try again here.',
 };
 

@@ -1,11 +1,17 @@
 import { QueryClient } from '@tanstack/react-query';
 
 export function createQueryClient(): QueryClient {
-  // React Query's default network mode pauses every query offline, local reads included.
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
-      mutations: { networkMode: 'always' },
+      queries: {
+        // The default mode pauses every query offline, local reads included.
+        networkMode: 'always',
+        // Cached data is small, and keeping it lets a screen reopen without a spinner.
+        gcTime: Infinity,
+        retry: false,
+        refetchOnWindowFocus: false,
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }

@@ -4,6 +4,11 @@ import { setUpTests } from 'react-native-reanimated';
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 
+// The app loads and syncs in the background, outside any act() scope. Tests wait with `findBy`.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
@@ -11,7 +16,4 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
-}));
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottom-sheet-mock'));

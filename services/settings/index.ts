@@ -16,7 +16,6 @@ export function useSettings(): Settings {
     queryKey: SETTINGS_QUERY_KEY,
     queryFn: () => loadSettings(keyValueStore),
     staleTime: Infinity,
-    gcTime: Infinity,
   }).data;
 }
 

@@ -25,13 +25,13 @@ const CARDS = [
   },
   {
     scene: 'leaving',
-    title: 'Everyone knows what to do',
+    title: 'Your whole family knows what to do',
     message: 'Send the plan to your family, put it on the fridge, and get reminders each season.',
   },
   {
     scene: 'offline',
-    title: 'It opens when there’s no signal',
-    message: 'Your plan stays on your phone. On the day, it’s one tap away, in large type.',
+    title: 'Ready on the day, even with no signal',
+    message: 'Your plan stays on your phone. It’s one tap away, in large type.',
   },
 ] as const satisfies IntroCard[];
 
@@ -93,7 +93,7 @@ export function IntroStage({ onDone }: { onDone: () => void }): ReactElement {
           </AppText>
         </View>
       </GestureDetector>
-      <OfficialSiteBanner title="Saltbush gives no warnings or alerts" />
+      <OfficialSiteBanner title="Saltbush gives no warnings" />
     </Screen>
   );
 }
