@@ -1,5 +1,7 @@
 import pytest
 
+from saltbush.content import queries
+
 PATHS = ["/articles", "/reminders?region=VIC"]
 
 
@@ -87,6 +89,22 @@ def test_a_draft_or_another_regions_reminder_keeps_the_etag(client, editor, chan
     etag = client.get("/reminders?region=VIC").headers["ETag"]
     editor.create_reminder(**change)
     assert revalidate(client, "/reminders?region=VIC", etag).status_code == 304
+
+
+def test_body_matches_its_etag_when_a_write_commits_between_them(
+    editor, get_articles, execute_sql, monkeypatch
+):
+    editor.create_article(title="Published")
+    editor.create_article(title="Draft", status="Draft")
+    compute_etag = queries.compute_articles_etag
+
+    def compute_etag_then_publish():
+        etag = compute_etag()
+        execute_sql("UPDATE articles SET status = 'Published'")
+        return etag
+
+    monkeypatch.setattr(queries, "compute_articles_etag", compute_etag_then_publish)
+    assert [article["title"] for article in get_articles()] == ["Published"]
 
 
 @pytest.mark.parametrize("path", PATHS)
