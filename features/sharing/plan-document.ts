@@ -107,7 +107,7 @@ export function createFridgeSections(plan: Plan, region: Region | null): Documen
     createSection('Places to go', createDestinationRows(plan)),
     createSection('How we leave', createRows('body', [transportPlan])),
     createSection('Who to call', [
-      { text: 'In an emergency', style: 'strong', trailingText: NOTICES.emergencyNumber },
+      { text: 'In an emergency', style: 'body', trailingText: NOTICES.emergencyNumber },
       ...createContactRows(plan),
     ]),
     createSection('If it’s too late to leave', createRows('body', [backupShelter])),

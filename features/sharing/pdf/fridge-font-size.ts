@@ -4,8 +4,8 @@ import type { DocumentRow, DocumentSection } from '../plan-document';
 import { PDF_METRICS, ROW_FONT_SCALES } from './pdf-styles';
 
 const MAX_FONT_SIZE = 15;
-/** The smallest size that Android's WebView renders. */
-const MIN_FONT_SIZE = 6;
+/** Reached only when every field is at its limit in the widest characters. */
+const MIN_FONT_SIZE = 4;
 const FONT_SIZE_STEP = 0.25;
 
 /** WebKit prints about 7% larger than Chromium, and the estimate must hold for both. */
@@ -28,9 +28,8 @@ function estimateTextWidth(text: string): number {
 /** `lineWidth` and the result are in em of the page's font size. */
 function estimateRowHeight(row: DocumentRow, lineWidth: number): number {
   const fontScale = ROW_FONT_SCALES[row.style];
-  const trailingWidth = Math.min(estimateTextWidth(row.trailingText ?? ''), lineWidth / 2);
-  const textColumnWidth = lineWidth - trailingWidth - PDF_METRICS.markerWidth;
-  const lineCount = Math.ceil((estimateTextWidth(row.text) * fontScale) / textColumnWidth);
+  const textWidth = estimateTextWidth(`${row.text} ${row.trailingText ?? ''}`) * fontScale;
+  const lineCount = Math.ceil(textWidth / (lineWidth - PDF_METRICS.markerWidth));
   return (lineCount * PDF_METRICS.lineHeight + PDF_METRICS.rowGap) * fontScale;
 }
 

@@ -36,10 +36,10 @@ body {
 }
 section + section { margin-top: ${sectionGap}em; }
 h2 {
-  font-size: 1em;
-  line-height: ${headingHeight};
-  font-variant-caps: all-small-caps;
-  letter-spacing: 0.06em;
+  font-size: 0.8em;
+  line-height: ${headingHeight / 0.8};
+  text-transform: uppercase;
+  letter-spacing: 0.04em;
   border-bottom: 0.5pt solid;
   break-after: avoid;
 }
@@ -47,7 +47,8 @@ h2 {
 .boxed h2 { border: 0; }
 .row { display: flex; padding-top: ${rowGap}em; break-inside: avoid; }
 .text { flex: 1; min-width: 0; }
-.trailing { max-width: 50%; padding-left: 1em; font-weight: bold; text-align: right; }
+.trailing { display: inline-block; font-weight: bold; }
+.trailing::before { content: '·'; padding-right: 0.3em; }
 .marker { width: ${markerWidth}em; }
 .strong:has(.marker) + .body { padding-left: ${markerWidth}em; }
 .title { font-size: ${ROW_FONT_SCALES.title}em; }

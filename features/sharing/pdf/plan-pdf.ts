@@ -23,12 +23,9 @@ function renderText(tagName: string, className: string, text: string | undefined
 }
 
 function renderRow({ text, style, marker, trailingText }: DocumentRow): string {
-  const cells = [
-    renderText('span', 'marker', marker),
-    renderText('span', 'text', text),
-    renderText('span', 'trailing', trailingText),
-  ];
-  return `<div class="row ${style}">${cells.join('')}</div>`;
+  const markerCell = renderText('span', 'marker', marker);
+  const content = `${renderText('span', '', text)} ${renderText('span', 'trailing', trailingText)}`;
+  return `<div class="row ${style}">${markerCell}<p class="text">${content}</p></div>`;
 }
 
 function renderSection({ heading, rows, layout }: DocumentSection): string {
