@@ -8,7 +8,13 @@ import type { AppServices } from './app-services';
 
 type CommonServices = Pick<
   AppServices,
-  'apiUrl' | 'clock' | 'generateId' | 'httpAdapter' | 'keyValueStore' | 'liveUpdates' | 'openDatabase'
+  | 'apiUrl'
+  | 'clock'
+  | 'generateId'
+  | 'httpAdapter'
+  | 'keyValueStore'
+  | 'liveUpdates'
+  | 'openDatabase'
 >;
 
 const DATABASE_NAME = 'saltbush.db';

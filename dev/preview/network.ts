@@ -48,7 +48,9 @@ export function createInMemoryNetwork(services: AppServices, connectivity: Conne
   const storedState = localStorage.getItem(API_STATE_KEY);
   const state = storedState === null ? undefined : (JSON.parse(storedState) as ApiState);
   const api = createInMemoryApi({ ...services, state });
-  addEventListener('pagehide', () => localStorage.setItem(API_STATE_KEY, JSON.stringify(api.state)));
+  addEventListener('pagehide', () =>
+    localStorage.setItem(API_STATE_KEY, JSON.stringify(api.state)),
+  );
 
   const client = api.createClient();
   client.setSwitches({ isOffline: !connectivity.isOnline() });

@@ -20,6 +20,8 @@ declare global {
 export function getPreviewOptions(): PreviewOptions {
   if (window.saltbushPreviewOptions) return window.saltbushPreviewOptions;
   if (process.env.EXPO_PUBLIC_DEMO !== 'true') return { api: 'server', hasPanel: true, seed: {} };
-  const plans = [createReadyPlan(), createDefendPlan(), createDraftPlan()].map((plan) => ({ plan }));
+  const plans = [createReadyPlan(), createDefendPlan(), createDraftPlan()].map((plan) => ({
+    plan,
+  }));
   return { api: 'inMemory', hasPanel: true, seed: { plans } };
 }

@@ -8,6 +8,7 @@ import { API_URL, PREVIEW_URL, WEB_ACCOUNT_URL } from './environment';
 
 export interface OpenAppOptions extends Seed, Partial<Pick<PreviewOptions, 'api' | 'startTime'>> {
   path?: string;
+  origin?: string;
 }
 
 export const ONBOARDED_SETTINGS: Partial<Settings> = {
@@ -20,7 +21,7 @@ export const ONBOARDED_SETTINGS: Partial<Settings> = {
  * the options say otherwise. `window.saltbushPreview` then holds its fakes.
  */
 export async function openApp(page: Page, options: OpenAppOptions = {}): Promise<void> {
-  const { path = '/', api = 'server', startTime, ...seed } = options;
+  const { path = '/', origin = PREVIEW_URL, api = 'server', startTime, ...seed } = options;
   const settings = { ...ONBOARDED_SETTINGS, ...seed.settings };
   await page.addInitScript(
     (previewOptions) => {
@@ -28,7 +29,7 @@ export async function openApp(page: Page, options: OpenAppOptions = {}): Promise
     },
     { api, startTime, hasPanel: false, seed: { ...seed, settings } },
   );
-  await page.goto(PREVIEW_URL + path);
+  await page.goto(origin + path);
   await page.getByRole('heading').first().waitFor();
 }
 

@@ -50,7 +50,12 @@ export const test = base.extend<ScreenFixtures & ScreenOptions>({
   textScale: [1, { option: true }],
   async page({ page, textScale }, provide) {
     const session = await page.context().newCDPSession(page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+    // Chromium drops the override when a navigation changes the renderer process.
+    page.on('framenavigated', () => {
+      session
+        .send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS })
+        .catch(() => {});
+    });
     await setTextScale(page, textScale);
     await provide(page);
   },

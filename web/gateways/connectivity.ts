@@ -5,7 +5,9 @@ export const browserConnectivity: Connectivity = {
   subscribe(listener) {
     const subscription = new AbortController();
     for (const eventName of ['online', 'offline']) {
-      addEventListener(eventName, () => listener(navigator.onLine), { signal: subscription.signal });
+      addEventListener(eventName, () => listener(navigator.onLine), {
+        signal: subscription.signal,
+      });
     }
     return () => subscription.abort();
   },

@@ -43,11 +43,7 @@ export function DisclaimerStage({ onBack }: { onBack: () => void }): ReactElemen
           title="You decide when to go"
           subtitle="Check tomorrow’s fire danger rating every evening in fire season."
         />
-        <ListRow
-          icon="phone"
-          title="In an emergency, call 000"
-          subtitle="Texts can’t reach 000."
-        />
+        <ListRow icon="phone" title="In an emergency, call 000" subtitle="Texts can’t reach 000." />
         <ListRow
           icon="smartphone"
           title="You don’t need an account"
