@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
 import { SectionList, View } from 'react-native';
 
 import { Divider } from './Card';
@@ -34,8 +35,12 @@ export function GroupedList<Item extends { id: string }>({
   emptyState,
 }: GroupedListProps<Item>): ReactElement {
   const styles = useStyles();
+  const listRef = useRef<SectionList<Item, ListGroup<Item>>>(null);
+  useScrollToTop(listRef);
+
   return (
     <SectionList
+      ref={listRef}
       sections={groups}
       keyExtractor={(item) => item.id}
       renderSectionHeader={({ section }) => (
