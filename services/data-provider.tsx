@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { AppState } from 'react-native';
+
+import { subscribeToForeground } from '@/shared/hooks/useOnForeground';
 
 import type { AppServices } from './app-services';
 import { openDataLayer, type DataLayer } from './data-layer';
@@ -44,11 +45,9 @@ export function DataProvider({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     if (dataLayer === undefined) return;
     dataLayer.start();
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') dataLayer.resume();
-    });
+    const unsubscribeFromForeground = subscribeToForeground(dataLayer.resume);
     return () => {
-      subscription.remove();
+      unsubscribeFromForeground();
       dataLayer.stop();
     };
   }, [dataLayer]);
