@@ -33,6 +33,7 @@ type SignInDevice = (email: string, options?: { hasSocket: boolean }) => Promise
 
 /** `signInDevice` returns a new device that has synced, and that stops when the test ends. */
 export const test = baseTest.extend<{ signInDevice: SignInDevice }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   signInDevice: async ({}, provideFixture) => {
     const devices: DataLayer[] = [];
     await provideFixture(async (email, options) => {

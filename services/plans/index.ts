@@ -2,7 +2,7 @@ export type { SyncState } from '@/domain/sync/plan-row';
 
 export type { ConflictResolution } from './plan-changes';
 export type { PlanCommands } from './plan-commands';
-export { PlanLimitError, PlanNotFoundError } from './plan-errors';
+export { PlanLimitError } from './plan-errors';
 export {
   useDeletedPlans,
   useIsAtPlanLimit,

@@ -7,9 +7,6 @@ import type { StoredPlan } from '../plans/stored-plan';
 
 export type { Session, User } from '@/domain/session';
 
-export type { AccountPatch } from '../api/account-api';
-export type { SessionCommands } from './session-commands';
-
 export function useSession(): Session {
   return useLocalState((state) => state.session);
 }
