@@ -1,7 +1,7 @@
 import { formatCount } from '@/shared/utils/text';
 
 import type { Household, Plan } from './plan';
-import { hasKitLabel, joinParts } from './plan-summary';
+import { hasKitLabel } from './plan-summary';
 
 export interface ChecklistTask {
   /** Stable across plan edits, because ticks are stored under it. */
@@ -26,12 +26,15 @@ const OUTDOOR_ITEMS_TASK: ChecklistTask = {
   label: 'Move mats and outdoor furniture',
 };
 
-function buildKitTask({ trigger }: Plan, label: string): ChecklistTask {
-  const unpackedLabels = joinParts(
-    trigger.kitItems.filter((item) => hasKitLabel(item) && !item.packed).map((item) => item.label),
-    ', ',
-  );
-  return { id: 'kit', label, detail: unpackedLabels && `Not packed yet: ${unpackedLabels}` };
+function getUnpackedLabels({ trigger }: Plan): string[] {
+  const unpackedItems = trigger.kitItems.filter((item) => hasKitLabel(item) && !item.packed);
+  return [...new Set(unpackedItems.map((item) => item.label))];
+}
+
+function buildKitTask(plan: Plan, label: string): ChecklistTask {
+  const unpackedCount = getUnpackedLabels(plan).length;
+  const detail = `${formatCount(unpackedCount, 'thing')} still to pack, listed below`;
+  return { id: 'kit', label, detail: unpackedCount > 0 ? detail : null };
 }
 
 function buildPetTasks({ pets, animalPlan }: Household): ChecklistTask[] {
@@ -53,9 +56,11 @@ function buildExtraHelpTasks({ specialNeeds }: Household): ChecklistTask[] {
 }
 
 function buildHeadCountTasks({ people }: Household): ChecklistTask[] {
-  return people && people > 1
-    ? [{ id: 'headCount', label: `All ${people} people accounted for` }]
-    : [];
+  if (!people || people === 1) {
+    return [];
+  }
+  const label = people === 2 ? 'Both of you accounted for' : `All ${people} people accounted for`;
+  return [{ id: 'headCount', label }];
 }
 
 function buildLivestockChecklists({ livestock, animalPlan }: Household): Checklist[] {
@@ -74,6 +79,12 @@ function buildLivestockChecklists({ livestock, animalPlan }: Household): Checkli
   return [
     { title: 'The day before', note: 'Once a fire is near, it’s too late to move stock.', tasks },
   ];
+}
+
+/** The kit items that the plan does not record as packed. Null when there are none. */
+export function buildPackingChecklist(plan: Plan): Checklist | null {
+  const tasks = getUnpackedLabels(plan).map((label) => ({ id: `pack:${label}`, label }));
+  return tasks.length > 0 ? { title: 'Still to pack', tasks } : null;
 }
 
 export function buildLeavingChecklists(plan: Plan): Checklist[] {

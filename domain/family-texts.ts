@@ -23,7 +23,7 @@ function buildTravelTexts({ name, route }: Destination): FamilyText[] {
       label: `Leaving for ${name}`,
       body: `Leaving for ${endSentence(name)}${routeSentence}`,
     },
-    { kind: 'arrived', label: 'Arrived', body: `Arrived at ${endSentence(name)}` },
+    { kind: 'arrived', label: `Arrived at ${name}`, body: `Arrived at ${endSentence(name)}` },
   ];
 }
 

@@ -19,7 +19,7 @@ const HOUSE_GUIDE: ShelterGuide = {
     'Use a room with a door to the outside. Not the bathroom.',
     'Cover up in cotton or wool. Drink water.',
     'Keep watching outside, and check for embers.',
-    'If the house catches fire, move away from it, closing doors behind you. Get out to burnt ground when you can.',
+    'If the house catches fire, leave the burning rooms and close the doors. Get out to burnt ground when you can.',
   ],
 };
 

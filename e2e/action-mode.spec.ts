@@ -111,10 +111,10 @@ test('action mode: a practice text is marked, and a real one is one tap away', a
   await getButton(page, /Do a practice run/).click();
 
   await getButton(page, 'Text family').click();
-  await getButton(page, 'Arrived').click();
+  await getButton(page, /^Arrived/).click();
   await getButton(page, /Real fire\?/).click();
   await getButton(page, 'Text family').click();
-  await getButton(page, 'Arrived').click();
+  await getButton(page, /^Arrived/).click();
 
   expect(await getSmsDrafts(page)).toEqual([
     {
@@ -134,7 +134,7 @@ test('action mode: a screen reader meets the most urgent things first', async ({
     - button "Close"
     - button /Don’t drive/
     - 'heading "Your plan: leave early" [level=1]'
-    - link "Check VicEmergency first"
+    - link "Check VicEmergency"
     - heading "Go to" [level=2]
     - button "Text family"
     - heading "Before you go" [level=2]

@@ -3,6 +3,7 @@ import { createDefendPlan, createLargestPlan, createReadyPlan } from '@/dev/samp
 import {
   buildDefendingChecklists,
   buildLeavingChecklists,
+  buildPackingChecklist,
   type Checklist,
 } from '../action-checklists';
 import { createEmptyPlan } from '../plan';
@@ -19,7 +20,7 @@ describe('buildLeavingChecklists', () => {
   const plan = createReadyPlan();
 
   it.each([
-    { id: 'kit', detail: 'Not packed yet: Woollen blankets' },
+    { id: 'kit', detail: '1 thing still to pack, listed below' },
     { label: '2 pets, with leads or carriers', detail: plan.household.animalPlan },
     { label: 'Supplies for 1 person who needs extra help' },
     { label: 'All 4 people accounted for' },
@@ -44,6 +45,22 @@ describe('buildLeavingChecklists', () => {
     expect(getTaskIds(buildLeavingChecklists({ ...plan, scenario: 'Travelling' }))).not.toContain(
       'gas',
     );
+  });
+});
+
+describe('buildPackingChecklist', () => {
+  const plan = createReadyPlan();
+
+  it('lists each unpacked item once', () => {
+    const kitItems = [...plan.trigger.kitItems, ...plan.trigger.kitItems];
+
+    expect(
+      buildPackingChecklist({ ...plan, trigger: { ...plan.trigger, kitItems } })?.tasks,
+    ).toMatchObject([{ label: 'Woollen blankets' }]);
+  });
+
+  it('is null when nothing is left to pack', () => {
+    expect(buildPackingChecklist(createEmptyPlan(new Date()))).toBeNull();
   });
 });
 

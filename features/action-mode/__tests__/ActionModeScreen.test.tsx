@@ -36,6 +36,7 @@ describe('guidance', () => {
       'Before you go',
       'Your notes',
       'People to call',
+      'Still to pack',
     ]);
   });
 
@@ -147,7 +148,7 @@ describe('calls and texts', () => {
     await pressButton('Text family');
     const uncheckedRecipient = screen.queryByRole('checkbox', { name: /Person 0/, checked: false });
     if (uncheckedRecipient) await userEvent.press(uncheckedRecipient);
-    await pressButton('Arrived');
+    await pressButton(/Arrived/);
 
     expect(services.links.dialledNumbers).toEqual([expectedDigits]);
     expect(services.sms.drafts).toMatchObject([{ recipients: [expectedDigits] }]);
@@ -160,7 +161,7 @@ describe('calls and texts', () => {
     );
 
     await pressButton('Text family');
-    await pressButton('Arrived');
+    await pressButton(/Arrived/);
 
     expect(services.sms.drafts).toMatchObject([{ recipients: ['0491570156'] }]);
   });
@@ -183,7 +184,7 @@ describe('calls and texts', () => {
     services.sms.isAvailable = false;
 
     await pressButton('Text family');
-    await pressButton('Arrived');
+    await pressButton(/Arrived/);
 
     expect(await screen.findByText(/can’t send texts/)).toBeOnTheScreen();
   });

@@ -44,7 +44,7 @@ test('switching to real mode on the shelter screen also ends the practice behind
   await pressButton(/Real fire\?/);
   await pressButton('Back');
   await pressButton('Text family');
-  await pressButton('Arrived');
+  await pressButton(/Arrived/);
 
   expect(services.sms.drafts[0]?.body).toBe('Arrived at Nan’s place, Preston.');
 });

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Plan } from '@/domain/plan';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { Card, Divider } from '@/shared/components/Card';
+import { SPACING } from '@/shared/constants/layout';
 import { NOTICES } from '@/shared/generated/reference';
 
 interface DefendRulesCardProps {
@@ -16,8 +18,12 @@ export function DefendRulesCard({ plan, onLeave }: DefendRulesCardProps): ReactE
   const [catastrophicRule, extremeRule] = NOTICES.defendCautions;
   const { leaveWhen } = plan.trigger;
   return (
-    <Card>
-      <AppText variant="title" color="caution" headingLevel={1}>
+    <Card style={styles.card}>
+      {/* Without this line the rule below could be read as today's rating. */}
+      <AppText weight="semibold" color="textSecondary">
+        Your plan is to defend, but not on every day
+      </AppText>
+      <AppText variant="title" headingLevel={1}>
         {catastrophicRule}
       </AppText>
       <AppText variant="lead">{extremeRule}</AppText>
@@ -36,3 +42,5 @@ export function DefendRulesCard({ plan, onLeave }: DefendRulesCardProps): ReactE
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: SPACING.md } });

@@ -65,7 +65,7 @@ export function OfficialSources({
           <SourceRow
             role="link"
             icon="external-link"
-            text={`Check ${site.name} first`}
+            text={`Check ${site.name}`}
             onPress={() => openWebPage(site.url)}
           />
         )}

@@ -1,6 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { buildDefendingChecklists, buildLeavingChecklists } from '@/domain/action-checklists';
+import {
+  buildDefendingChecklists,
+  buildLeavingChecklists,
+  buildPackingChecklist,
+} from '@/domain/action-checklists';
 import { getEffectiveDecision } from '@/domain/eligibility';
 import { getNamedDestinations } from '@/domain/plan';
 import type { TaskTicks } from '@/services/action-mode';
@@ -36,6 +40,7 @@ export function PlanGuidance({
   const [hasChosenToLeave, setHasChosenToLeave] = useState(false);
   const isDefending = decision === 'StayAndDefend' && !hasChosenToLeave;
   const checklists = isDefending ? buildDefendingChecklists(plan) : buildLeavingChecklists(plan);
+  const packingChecklist = buildPackingChecklist(plan);
 
   function switchGuidance(): void {
     setHasChosenToLeave(!hasChosenToLeave);
@@ -70,6 +75,7 @@ export function PlanGuidance({
           isPractice={isPractice}
         />
       )}
+      {packingChecklist && <ChecklistSection checklist={packingChecklist} ticks={ticks} />}
       {decision === 'StayAndDefend' && hasChosenToLeave && (
         <Button
           label="Back to the defending checklist"

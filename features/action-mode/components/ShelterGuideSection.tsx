@@ -33,7 +33,7 @@ export function ShelterGuideSection({ guide }: { guide: ShelterGuide }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.sm },
+  section: { gap: SPACING.sm, paddingBottom: SPACING.sm },
   steps: { gap: SPACING.md },
   step: { flexDirection: 'row', gap: SPACING.sm },
   marker: { minWidth: SPACING.gutter },

@@ -37,6 +37,7 @@ export function ActionModeScreen({
     goBack();
   }
 
+  const caption = storedPlan && describePlanPlace(storedPlan.plan);
   // Closing a practice run counts as finishing it, unless nothing was ticked.
   const hasPractised = isPractice && ticks.tickedTaskIds.length > 0;
 
@@ -45,10 +46,11 @@ export function ActionModeScreen({
       closeIcon="x"
       onClose={hasPractised ? finishPractice : goBack}
       isPractice={isPractice}
-      caption={storedPlan && describePlanPlace(storedPlan.plan)}
+      caption={caption}
       onOpenShelter={openShelter}
       scrollRef={scrollRef}
     >
+      {isPractice && <AppText color="textSecondary">{caption}</AppText>}
       <PromptCard icon="chevron-right" onPress={openShelter}>
         <AppText variant="large">
           Fire close, or not sure the road is clear?{' '}

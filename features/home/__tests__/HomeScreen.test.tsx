@@ -24,7 +24,7 @@ test('a card shows the progress, name, property, decision and status', async () 
   await renderApp({ plans: [{ plan: createDraftPlan() }] });
 
   expect(screen.getByRole('button', { name: /Summer at the coast/ })).toHaveTextContent(
-    /57%Summer at the coastBeach shack · Not decided.*Draft/,
+    /57%Summer at the coastBeach shack · Not decidedDraft/,
   );
 });
 

@@ -35,7 +35,7 @@ export function HomeHeader({
       >
         {!isLargeText && (
           <AppText variant="label" color="textSecondary" style={styles.planCount}>
-            {planCount > 0 && formatCount(planCount, 'plan')}
+            {planCount > 0 ? formatCount(planCount, 'plan') : 'Get started'}
           </AppText>
         )}
         <FireNearbyButton />

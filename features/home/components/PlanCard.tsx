@@ -28,12 +28,14 @@ function PlanSummary({ storedPlan }: { storedPlan: StoredPlan }): ReactElement {
     <View style={styles.summary}>
       <View style={styles.summaryText}>
         <AppText variant="heading">{getPlanName(plan)}</AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+        <AppText variant="caption" color="textSecondary">
           {joinParts([plan.property.label, describeDecision(plan)])}
         </AppText>
+      </View>
+      <View style={styles.status}>
+        <StatusBadge status={plan.status} />
         <PlanSyncLabel storedPlan={storedPlan} />
       </View>
-      <StatusBadge status={plan.status} />
     </View>
   );
 }
@@ -49,7 +51,9 @@ export function PlanCard({ storedPlan, isReviewDue }: PlanCardProps): ReactEleme
         style={[styles.link, !isLargeText && styles.linkRow]}
       >
         <ProgressRing percent={plan.progress} />
-        <PlanSummary storedPlan={storedPlan} />
+        <View style={!isLargeText && styles.fill}>
+          <PlanSummary storedPlan={storedPlan} />
+        </View>
       </PressableFade>
       {getNamedDestinations(plan).length > 0 && (
         <Button
@@ -80,10 +84,9 @@ const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   link: { gap: SPACING.md, padding: SPACING.lg },
   linkRow: { flexDirection: 'row', alignItems: 'center' },
-  // The badge wraps under the text when the two do not fit on one line.
+  fill: { flex: 1 },
+  // The status wraps under the text when the two do not fit on one line.
   summary: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -91,6 +94,13 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   summaryText: { flexShrink: 1 },
+  status: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
   action: { minHeight: 48, marginHorizontal: SPACING.lg, marginBottom: SPACING.lg },
   reviewPrompt: {
     marginTop: -SPACING.md,

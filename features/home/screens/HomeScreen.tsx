@@ -10,6 +10,7 @@ import { NextReminder } from '@/features/reminders';
 import { PlanLimitError, useIsAtPlanLimit, usePlans } from '@/services/plans';
 import { useNow } from '@/services/useNow';
 import { Button } from '@/shared/components/Button';
+import { Card } from '@/shared/components/Card';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Screen } from '@/shared/components/Screen';
 import { SPACING } from '@/shared/constants/layout';
@@ -67,12 +68,14 @@ export function HomeScreen(): ReactElement {
         ListEmptyComponent={
           <View style={styles.cell}>
             <SessionBanner />
-            <EmptyState
-              title="No plans yet"
-              message="Decide when to leave, where to go and what to take. It takes about 15 minutes."
-            >
-              <Button label="Create a plan" icon="plus" onPress={createPlan} />
-            </EmptyState>
+            <Card>
+              <EmptyState
+                title="No plans yet"
+                message="Decide when to leave, where to go and what to take. It takes about 15 minutes."
+              >
+                <Button label="Create a plan" icon="plus" onPress={createPlan} />
+              </EmptyState>
+            </Card>
           </View>
         }
         ListFooterComponent={<NextReminder />}

@@ -43,7 +43,7 @@ export function Unanswered({ text = 'Not answered yet' }: { text?: string }): Re
 /** A secondary answer under its own caption. Renders nothing when `text` is null. */
 export function LabelledAnswer({ label, text }: { label: string; text: string | null }): ReactNode {
   return text ? (
-    <View>
+    <View style={styles.answer}>
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
@@ -61,6 +61,7 @@ const styles = StyleSheet.create({
     marginBottom: -SPACING.sm,
     marginRight: -SPACING.lg,
   },
+  answer: { paddingTop: SPACING.xs },
   title: { flex: 1, paddingVertical: SPACING.md },
   edit: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.lg },
 });
