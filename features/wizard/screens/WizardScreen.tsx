@@ -32,7 +32,11 @@ function PlanLimitScreen(): ReactElement {
   const goBack = useGoBack();
   return (
     <Screen header={<ScreenHeader icon="x" />}>
-      <EmptyState icon="layers" title="No room for another plan" message={new PlanLimitError().message}>
+      <EmptyState
+        icon="layers"
+        title="No room for another plan"
+        message={new PlanLimitError().message}
+      >
         <Button label="Back to your plans" onPress={goBack} />
       </EmptyState>
     </Screen>
