@@ -3,8 +3,13 @@ import { LIMITS } from '@/shared/generated/reference';
 import { getEffectiveDecision } from './eligibility';
 import { getNamedDestinations, type Plan, type WizardStep } from './plan';
 
+/** The parts of the long triggers step that it can open at. */
+export const STEP_SECTIONS = ['destinations', 'transport', 'shelter', 'kit', 'contacts'] as const;
+export type StepSection = (typeof STEP_SECTIONS)[number];
+
 export interface MissingRequirement {
   step: WizardStep;
+  section?: StepSection;
   message: string;
 }
 
@@ -39,7 +44,7 @@ const REQUIREMENTS: Requirement[] = [
   },
   {
     step: 2,
-    message: 'Say how close bush, scrub or grassland is',
+    message: 'Choose the distance to bush, scrub or grassland',
     isMet: ({ property }) => property.bushDistance !== null,
   },
   {
@@ -70,6 +75,7 @@ const REQUIREMENTS: Requirement[] = [
   },
   {
     step: 6,
+    section: 'destinations',
     message: 'Add at least one place to go',
     isMet: (plan) => getNamedDestinations(plan).length > 0,
   },
@@ -77,10 +83,7 @@ const REQUIREMENTS: Requirement[] = [
 
 /** Returns what blocks Mark ready, in step order. */
 export function getMissingRequirements(plan: Plan): MissingRequirement[] {
-  return REQUIREMENTS.filter(({ isMet }) => !isMet(plan)).map(({ step, message }) => ({
-    step,
-    message,
-  }));
+  return REQUIREMENTS.filter(({ isMet }) => !isMet(plan));
 }
 
 export function isPlanComplete(plan: Plan): boolean {

@@ -75,6 +75,7 @@ test('acceptance 4: Mark ready is blocked without a destination', async ({ page 
     .click();
 
   await expectStep(page, 6);
+  await expect(getField(page, 'Place to go 1')).toBeInViewport();
 });
 
 test('acceptance 11: editing the household of a Ready plan forces a review', async ({ page }) => {

@@ -12,7 +12,6 @@ import {
   clickButton,
   failDatabaseWrites,
   getField,
-  getRadio,
   openWizard,
   WIZARD_PLAN_ID,
 } from '../support/wizard';
@@ -71,7 +70,7 @@ test('editing the lists', async ({ page, captureScreen }) => {
   await captureScreen('wizard-6-kit-item');
   await clickButton(page, 'Add another contact');
   await getField(page, 'Phone of contact 2').fill('ask Nan');
-  await getRadio(page, 'Friend').last().click();
+  await getField(page, 'Role of contact 2').focus();
   await captureScreen('wizard-6-contact-error');
 });
 

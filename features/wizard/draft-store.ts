@@ -8,6 +8,7 @@ import type { Plan, WizardStep } from '@/domain/plan';
 import { getAnswers, normaliseAnswers, type PlanAnswers } from '@/domain/plan-answers';
 import { applyPlanEdit } from '@/domain/plan-status';
 import { findOverlongStep } from '@/domain/plan-validation';
+import type { StepSection } from '@/domain/progress';
 import { applyStepDefaults, hasUserInput, type DefaultsContext } from '@/domain/step-defaults';
 import { PlanLimitError, type PlanCommands } from '@/services/plans';
 
@@ -21,6 +22,8 @@ export interface DraftState {
   /** Every step's answers as typed. */
   answers: PlanAnswers;
   step: WizardStep;
+  /** The part of the step to scroll to when it opens. */
+  section: StepSection | undefined;
   /** True when the step was opened from the review, to which Next then returns. */
   returnsToReview: boolean;
   isDirty: boolean;
@@ -29,9 +32,11 @@ export interface DraftState {
   overlongStep: WizardStep | undefined;
 }
 
+type OpenStepOptions = Partial<Pick<DraftState, 'section' | 'returnsToReview'>>;
+
 export interface DraftActions {
   updateAnswers(update: (answers: PlanAnswers) => PlanAnswers): void;
-  openStep(step: WizardStep, options?: { returnsToReview: boolean }): void;
+  openStep(step: WizardStep, options?: OpenStepOptions): void;
   /** Saves at once. Never rejects: a failure is reported through `saveError`. */
   save(): Promise<void>;
   /** Shows changes that were made elsewhere, unless there is unsaved input. */
@@ -47,6 +52,7 @@ export interface DraftOptions extends DefaultsContext {
   planId: string | null;
   plan: Plan;
   step: WizardStep;
+  section?: StepSection;
   commands: Pick<PlanCommands, 'createPlan' | 'editPlan' | 'deletePlan'>;
 }
 
@@ -92,6 +98,7 @@ export function createDraftStore(options: DraftOptions): DraftStore {
     savedPlan: options.plan,
     answers: applyStepDefaults(getAnswers(options.plan), options.step, options),
     step: options.step,
+    section: options.section,
     returnsToReview: false,
     isDirty: false,
     saveError: null,
@@ -109,9 +116,13 @@ export function createDraftStore(options: DraftOptions): DraftStore {
     autosaveTimer ??= setTimeout(() => void save(), AUTOSAVE_DELAY_MS);
   }
 
-  function openStep(step: WizardStep, { returnsToReview } = { returnsToReview: false }): void {
+  function openStep(
+    step: WizardStep,
+    { section, returnsToReview = false }: OpenStepOptions = {},
+  ): void {
     store.setState((state) => ({
       step,
+      section,
       returnsToReview,
       answers: applyStepDefaults(state.answers, step, options),
     }));

@@ -1,5 +1,5 @@
 import type { WizardStep } from '@/domain/plan';
-import { WIZARD_STEPS } from '@/domain/progress';
+import { STEP_SECTIONS, WIZARD_STEPS, type StepSection } from '@/domain/progress';
 
 /** `minutesLeft` estimates the time from the start of the step to a finished plan. */
 export const STEP_OUTLINE: Record<WizardStep, { name: string; minutesLeft: number }> = {
@@ -15,6 +15,10 @@ export const STEP_OUTLINE: Record<WizardStep, { name: string; minutesLeft: numbe
 /** Returns undefined when `value` is not a step, as a typed address may hold. */
 export function parseStep(value: number | undefined): WizardStep | undefined {
   return WIZARD_STEPS.find((step) => step === value);
+}
+
+export function parseSection(value: string | undefined): StepSection | undefined {
+  return STEP_SECTIONS.find((section) => section === value);
 }
 
 export function describeStep(step: WizardStep): string {

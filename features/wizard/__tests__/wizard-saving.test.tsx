@@ -104,20 +104,21 @@ describe('leaving', () => {
     ).toBeOnTheScreen();
   });
 
-  const itOnAndroid = Platform.OS === 'android' ? it : () => undefined;
-  itOnAndroid('goes back one step on the hardware back button, then exits', async () => {
-    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-    const pressBack = () =>
-      act(async () =>
-        addEventListener.mock.calls.findLast(([, listener]) => listener({} as never)),
-      );
-    await renderWizard(createDraftPlan(), 3);
-    await pressControl('button', 'Next');
-    await pressBack();
-    expect(screen.getByText('Step 3 of 7')).toBeOnTheScreen();
-    await pressBack();
-    await expectHome();
-  });
+  if (Platform.OS === 'android') {
+    it('goes back one step on the hardware back button, then exits', async () => {
+      const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+      const pressBack = () =>
+        act(async () =>
+          addEventListener.mock.calls.findLast(([, listener]) => listener({} as never)),
+        );
+      await renderWizard(createDraftPlan(), 3);
+      await pressControl('button', 'Next');
+      await pressBack();
+      expect(screen.getByText('Step 3 of 7')).toBeOnTheScreen();
+      await pressBack();
+      await expectHome();
+    });
+  }
 });
 
 describe('a failed save', () => {
@@ -155,6 +156,7 @@ it('shows an edit from another phone in the open step', async () => {
     email,
     plans: [{ id: PLAN_ID, plan: createDraftPlan() }],
   });
+  await waitFor(() => expect(JSON.stringify(api.state)).toContain(PLAN_ID));
   const { sync, planCommands } = await openDataLayer(
     (await createTestPhone({ api, email })).services,
   );

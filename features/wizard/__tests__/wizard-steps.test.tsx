@@ -79,9 +79,9 @@ describe('household step', () => {
 
   it('asks for an animal plan only once there is an animal', async () => {
     await renderWizard(emptyPlan, 3);
-    expect(screen.queryByLabelText('Plan for the animals')).toBeNull();
+    expect(screen.queryByLabelText('What will happen to the animals?')).toBeNull();
     await pressControl('button', 'More pets');
-    expect(screen.getByLabelText('Plan for the animals')).toBeOnTheScreen();
+    expect(screen.getByLabelText('What will happen to the animals?')).toBeOnTheScreen();
   });
 });
 

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import type { TextPreset } from '@/domain/plan-presets';
 import { showMessage } from '@/shared/utils/messages';
 
+import { AnswerField } from './AnswerField';
 import { ChoiceChips, ChoiceRows } from './Choices';
 import { useAnswer, useDraftStore, useSetAnswer } from '../hooks/useDraft';
 
@@ -42,4 +43,24 @@ export function PresetChoices({
 
   const Choices = layout === 'rows' ? ChoiceRows : ChoiceChips;
   return <Choices label={label} choices={choices} value={selectedText} onChange={selectPreset} />;
+}
+
+/** Preset chips over the field that they fill. The section's heading is its visible label. */
+export function PresetField({
+  path,
+  label,
+  presets,
+}: Omit<PresetChoicesProps, 'layout'>): ReactElement {
+  return (
+    <>
+      <PresetChoices path={path} label="Common answers" presets={presets} />
+      <AnswerField
+        path={path}
+        label={label}
+        isLabelHidden
+        placeholder="Or use your own words"
+        multiline
+      />
+    </>
+  );
 }

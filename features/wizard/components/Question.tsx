@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { SPACING } from '@/shared/constants/layout';
@@ -21,9 +21,14 @@ function QuestionDetail({ detail }: Pick<QuestionProps, 'detail'>): ReactElement
 }
 
 /** A headed question with its controls below. */
-export function QuestionSection({ title, detail, children }: QuestionProps): ReactElement {
+export function QuestionSection({
+  title,
+  detail,
+  onLayout,
+  children,
+}: QuestionProps & Pick<ViewProps, 'onLayout'>): ReactElement {
   return (
-    <View style={styles.section}>
+    <View onLayout={onLayout} style={styles.section}>
       <View>
         <AppText variant="heading" headingLevel={2}>
           {title}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 
 import { Screen } from '@/shared/components/Screen';
 import { ScreenTitle } from '@/shared/components/ScreenTitle';
@@ -6,7 +6,7 @@ import { ScreenTitle } from '@/shared/components/ScreenTitle';
 import { WizardFooter, type PrimaryAction } from './WizardFooter';
 import { WizardHeader } from './WizardHeader';
 
-interface StepFrameProps {
+interface StepFrameProps extends Pick<ComponentProps<typeof Screen>, 'scrollRef'> {
   title: string;
   description: string;
   /** Replaces Next. */
@@ -18,10 +18,15 @@ export function StepFrame({
   title,
   description,
   primaryAction,
+  scrollRef,
   children,
 }: StepFrameProps): ReactElement {
   return (
-    <Screen header={<WizardHeader />} footer={<WizardFooter primaryAction={primaryAction} />}>
+    <Screen
+      scrollRef={scrollRef}
+      header={<WizardHeader />}
+      footer={<WizardFooter primaryAction={primaryAction} />}
+    >
       <ScreenTitle variant="title" title={title} description={description} />
       {children}
     </Screen>

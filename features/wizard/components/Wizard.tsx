@@ -2,6 +2,7 @@ import { useState, type ComponentType, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { createEmptyPlan, type WizardStep } from '@/domain/plan';
+import type { StepSection } from '@/domain/progress';
 import { usePlanCommands, type StoredPlan } from '@/services/plans';
 import { useServices } from '@/services/services-context';
 import { useSettings } from '@/services/settings';
@@ -34,9 +35,10 @@ interface WizardProps {
   /** Undefined for a new plan. */
   storedPlan: StoredPlan | undefined;
   initialStep: WizardStep;
+  initialSection: StepSection | undefined;
 }
 
-export function Wizard({ storedPlan, initialStep }: WizardProps): ReactElement {
+export function Wizard({ storedPlan, initialStep, initialSection }: WizardProps): ReactElement {
   const { clock, generateId } = useServices();
   const { region } = useSettings();
   const commands = usePlanCommands();
@@ -45,6 +47,7 @@ export function Wizard({ storedPlan, initialStep }: WizardProps): ReactElement {
       planId: storedPlan?.id ?? null,
       plan: storedPlan?.plan ?? createEmptyPlan(clock.now()),
       step: initialStep,
+      section: initialSection,
       region,
       generateId,
       commands,

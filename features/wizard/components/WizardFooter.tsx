@@ -18,7 +18,7 @@ export type PrimaryAction = Pick<
 >;
 
 const SAVE_ERROR_MESSAGES = {
-  failed: 'Your phone may be out of space. Tap to try again.',
+  failed: 'Storage may be full. Tap to try again.',
   planLimit: new PlanLimitError().message,
 };
 

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
 import { BackHandler, Platform } from 'react-native';
 
 import { parseStep } from '../step-outline';
@@ -8,7 +8,7 @@ import { useDraftStore } from './useDraft';
 export function useAndroidStepBack(): void {
   const store = useDraftStore();
 
-  useEffect(() => {
+  useFocusEffect(() => {
     if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       const { step, actions } = store.getState();
@@ -18,5 +18,5 @@ export function useAndroidStepBack(): void {
       return true;
     });
     return () => subscription.remove();
-  }, [store]);
+  });
 }

@@ -14,6 +14,7 @@ export function useDraftSync(): void {
   const { save, receivePlan } = useDraftActions();
   const planId = useDraft((state) => state.planId) ?? undefined;
   const step = useDraft((state) => state.step);
+  const section = useDraft((state) => state.section);
   const isUnsaved = useDraft(hasUnsavedInput);
   const plan = usePlan(planId)?.plan;
 
@@ -22,7 +23,10 @@ export function useDraftSync(): void {
   }, [plan, isUnsaved, receivePlan]);
 
   // A reload restores the route, and with it this plan and step.
-  useEffect(() => navigation.setParams({ planId, step }), [navigation, planId, step]);
+  useEffect(
+    () => navigation.setParams({ planId, step, section }),
+    [navigation, planId, step, section],
+  );
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {

@@ -19,7 +19,7 @@ import { SPACING } from '@/shared/constants/layout';
 import { useTheme } from '@/shared/hooks/useTheme';
 import type { RootScreenProps } from '@/shared/types/navigation';
 
-const ARTWORK_HEIGHT = 170;
+const ARTWORK_HEIGHT = 200;
 
 export function PlanReadyScreen({
   navigation,
@@ -52,7 +52,7 @@ export function PlanReadyScreen({
       </View>
       <ScreenTitle
         title="Your plan is ready"
-        description="Well done. It’s saved here, and opens without a signal."
+        description="Well done. It opens even with no signal."
       />
       <SectionHeader title="What to do next" />
       <RowGroup>

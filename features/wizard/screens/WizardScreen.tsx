@@ -10,13 +10,13 @@ import { useGoBack } from '@/shared/hooks/useGoBack';
 import type { RootScreenProps } from '@/shared/types/navigation';
 
 import { Wizard } from '../components/Wizard';
-import { parseStep } from '../step-outline';
+import { parseSection, parseStep } from '../step-outline';
 
 export function WizardScreen({ route }: RootScreenProps<'Wizard'>): ReactElement {
   const currentPlan = usePlan(route.params?.planId);
   const isCurrentlyAtLimit = useIsAtPlanLimit();
   // Read once: saving changes all of these, and an open wizard must never be replaced.
-  const [{ planId, step, storedPlan, isAtLimit }] = useState({
+  const [{ planId, step, section, storedPlan, isAtLimit }] = useState({
     ...route.params,
     storedPlan: currentPlan,
     isAtLimit: isCurrentlyAtLimit,
@@ -25,7 +25,13 @@ export function WizardScreen({ route }: RootScreenProps<'Wizard'>): ReactElement
   if (planId !== undefined && storedPlan === undefined) return <MissingPlanScreen />;
   if (planId === undefined && isAtLimit) return <PlanLimitScreen />;
   const initialStep = parseStep(step) ?? parseStep(storedPlan?.plan.currentStep) ?? 1;
-  return <Wizard storedPlan={storedPlan} initialStep={initialStep} />;
+  return (
+    <Wizard
+      storedPlan={storedPlan}
+      initialStep={initialStep}
+      initialSection={parseSection(section)}
+    />
+  );
 }
 
 function PlanLimitScreen(): ReactElement {

@@ -62,7 +62,7 @@ function HouseholdQuestions(): ReactElement {
             <AppText variant="caption" color="textSecondary">
               Yes means you have all of these:
             </AppText>
-            <IconList icon="check" items={getDefenderRequirements(state)} />
+            <IconList icon="minus" items={getDefenderRequirements(state)} />
           </View>
         }
       />

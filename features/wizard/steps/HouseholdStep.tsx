@@ -9,7 +9,7 @@ import { SectionHeader } from '@/shared/components/SectionHeader';
 import { LIMITS } from '@/shared/generated/reference';
 
 import { AnswerField } from '../components/AnswerField';
-import { PresetChoices } from '../components/PresetChoices';
+import { PresetField } from '../components/PresetChoices';
 import { QuestionSection } from '../components/Question';
 import { StepFrame } from '../components/StepFrame';
 import { StepperRow } from '../components/StepperRow';
@@ -112,17 +112,10 @@ function AnimalQuestions(): ReactElement {
           title="What will happen to the animals?"
           detail="Optional. People’s safety comes first."
         >
-          <PresetChoices
+          <PresetField
             path="household.animalPlan"
-            label="Common animal plans"
+            label="What will happen to the animals?"
             presets={getAnimalPresets(animals)}
-          />
-          <AnswerField
-            path="household.animalPlan"
-            label="Plan for the animals"
-            isLabelHidden
-            placeholder="Or use your own words"
-            multiline
           />
         </QuestionSection>
       )}

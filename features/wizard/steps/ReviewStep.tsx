@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import type { WizardStep } from '@/domain/plan';
-import { getMissingRequirements } from '@/domain/progress';
+import { getMissingRequirements, type StepSection } from '@/domain/progress';
 import { PlanCheck, PlanSections } from '@/features/plans';
 import { Banner } from '@/shared/components/Banner';
 import { RowGroup } from '@/shared/components/Card';
@@ -24,7 +24,8 @@ export function ReviewStep(): ReactElement {
   const isComplete = missingRequirements.length === 0;
 
   const openSheet = (): void => setIsSheetOpen(true);
-  const editStep = (step: WizardStep): void => openStep(step, { returnsToReview: true });
+  const editStep = (step: WizardStep, section?: StepSection): void =>
+    openStep(step, { section, returnsToReview: true });
 
   return (
     <StepFrame
@@ -62,12 +63,12 @@ export function ReviewStep(): ReactElement {
         message="Finish these, then mark the plan ready."
       >
         <RowGroup>
-          {missingRequirements.map(({ step, message }) => (
+          {missingRequirements.map(({ step, section, message }) => (
             <ListRow
               key={message}
               title={message}
               subtitle={`Step ${step}: ${STEP_OUTLINE[step].name}`}
-              onPress={() => editStep(step)}
+              onPress={() => editStep(step, section)}
             />
           ))}
         </RowGroup>

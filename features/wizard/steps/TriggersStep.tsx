@@ -1,6 +1,9 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, useRef, type ReactElement } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { getShelterPresets, getTriggerPresets, TRANSPORT_PRESETS } from '@/domain/plan-presets';
+import type { StepSection } from '@/domain/progress';
 import { Banner } from '@/shared/components/Banner';
 import { NOTICES } from '@/shared/generated/reference';
 
@@ -8,30 +11,50 @@ import { AnswerField } from '../components/AnswerField';
 import { ContactList } from '../components/ContactList';
 import { DestinationList } from '../components/DestinationList';
 import { KitList } from '../components/KitList';
-import { PresetChoices } from '../components/PresetChoices';
+import { PresetChoices, PresetField } from '../components/PresetChoices';
 import { QuestionSection } from '../components/Question';
 import { StepFrame } from '../components/StepFrame';
-import { useAnswer } from '../hooks/useDraft';
+import { useAnswer, useDraft } from '../hooks/useDraft';
+
+interface SectionsProps {
+  onLayout: (section: StepSection, event: LayoutChangeEvent) => void;
+}
 
 export function TriggersStep(): ReactElement {
-  const scenario = useAnswer((answers) => answers.scenario);
-  const decision = useAnswer((answers) => answers.decision);
-  const transportDetail =
-    scenario === 'HomeWorkday'
-      ? 'Optional. Is anyone home without a driver on a workday?'
-      : 'Optional. Your own car, or who drives.';
+  const initialSection = useDraft((state) => state.section);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const hasScrolledRef = useRef(false);
+  // The optional sections are below the fold and can hold 90 controls, so they follow the first paint.
+  const showsOptionalSections = useDeferredValue(true, initialSection !== undefined);
+
+  function scrollToInitialSection(section: StepSection, event: LayoutChangeEvent): void {
+    if (section !== initialSection || hasScrolledRef.current) return;
+    hasScrolledRef.current = true;
+    scrollRef.current?.scrollTo({ y: event.nativeEvent.layout.y, animated: false });
+  }
 
   return (
     <StepFrame
       title="When and where will you go?"
-      description="Decide now, so there’s nothing to debate on the day."
+      description="Decide now, well before the day."
+      scrollRef={scrollRef}
     >
+      <RequiredSections onLayout={scrollToInitialSection} />
+      {showsOptionalSections && <OptionalSections onLayout={scrollToInitialSection} />}
+    </StepFrame>
+  );
+}
+
+function RequiredSections({ onLayout }: SectionsProps): ReactElement {
+  const decision = useAnswer((answers) => answers.decision);
+  return (
+    <>
       {decision === 'StayAndDefend' && (
-        <Banner tone="caution" icon="shield" message={NOTICES.defendCautions.join(' ')} />
+        <Banner tone="caution" icon="shield" message={NOTICES.defendCautions.join('\n')} />
       )}
       <QuestionSection
         title="When will you leave?"
-        detail="Go by the fire danger rating, not by smoke or a warning."
+        detail="Go by the fire danger rating. Don’t wait for smoke or a warning."
       >
         <PresetChoices
           path="trigger.leaveWhen"
@@ -50,52 +73,56 @@ export function TriggersStep(): ReactElement {
       <QuestionSection
         title="Where will you go?"
         detail="Family or friends in a low-risk area, a large town or a shopping centre."
+        onLayout={(event) => onLayout('destinations', event)}
       >
         <DestinationList />
       </QuestionSection>
-      <QuestionSection title="How will everyone leave?" detail={transportDetail}>
-        <PresetChoices
+    </>
+  );
+}
+
+function OptionalSections({ onLayout }: SectionsProps): ReactElement {
+  const scenario = useAnswer((answers) => answers.scenario);
+  const transportDetail =
+    scenario === 'HomeWorkday' ? 'Who is home without a driver?' : 'Your own car, or who drives.';
+  return (
+    <>
+      <QuestionSection
+        title="How will everyone leave?"
+        detail={`Optional. ${transportDetail}`}
+        onLayout={(event) => onLayout('transport', event)}
+      >
+        <PresetField
           path="trigger.transportPlan"
-          label="Common ways to leave"
+          label="How will everyone leave?"
           presets={TRANSPORT_PRESETS}
-        />
-        <AnswerField
-          path="trigger.transportPlan"
-          label="How everyone will leave"
-          isLabelHidden
-          placeholder="Or use your own words"
-          multiline
         />
       </QuestionSection>
       <QuestionSection
         title="If it’s too late to leave"
         detail="Optional. Where you would shelter as a last resort."
+        onLayout={(event) => onLayout('shelter', event)}
       >
-        <PresetChoices
+        <PresetField
           path="trigger.backupShelter"
-          label="Common shelters"
+          label="If it’s too late to leave"
           presets={getShelterPresets(scenario)}
-        />
-        <AnswerField
-          path="trigger.backupShelter"
-          label="Backup shelter"
-          isLabelHidden
-          placeholder="Or use your own words"
-          multiline
         />
       </QuestionSection>
       <QuestionSection
         title="Your emergency kit"
         detail="Tick what’s already packed. The rest can wait."
+        onLayout={(event) => onLayout('kit', event)}
       >
         <KitList />
       </QuestionSection>
       <QuestionSection
         title="Who will you call?"
         detail="Optional. Someone should know where you’re going."
+        onLayout={(event) => onLayout('contacts', event)}
       >
         <ContactList />
       </QuestionSection>
-    </StepFrame>
+    </>
   );
 }
