@@ -10,7 +10,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Wizard: { planId?: string; step?: number } | undefined;
+  Wizard: { planId?: string; step?: number; section?: string } | undefined;
   PlanReady: { planId: string };
   PlanDetail: { planId: string };
   RecentlyDeleted: undefined;
