@@ -1,3 +1,6 @@
+# Flask-WTF has no type annotations.
+# mypy: allow-untyped-calls
+
 from http import HTTPStatus
 
 from flask import Blueprint, abort, flash, redirect, render_template, session, url_for

@@ -1,5 +1,8 @@
 """The pages that list, create, edit, preview and delete articles and reminders."""
 
+# Flask-WTF has no type annotations.
+# mypy: allow-untyped-calls
+
 from http import HTTPStatus
 from typing import Any
 
@@ -88,7 +91,7 @@ def delete_item(kind: ContentKind, item_id: str) -> ResponseReturnValue:
 def preview_item(kind: ContentKind) -> str:
     """Render the preview of an unsaved form, which may be incomplete. Nothing is stored."""
     form = kind.create_form()
-    if not form.csrf_token.validate(form):
+    if not form["csrf_token"].validate(form):
         abort(HTTPStatus.BAD_REQUEST)
     return render_template(f"admin/{kind.name}/preview.html", form=form)
 
