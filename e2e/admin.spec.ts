@@ -18,7 +18,7 @@ const HOSTILE_BODY = [
   '[Tap here](javascript:document.title=1)',
 ].join('\n\n');
 
-const test = base.extend<{ admin: Page; title: string }>({
+const test = base.extend<{ admin: Page }>({
   /** A signed-in editor on a desktop, whose time zone is not Australian. */
   async admin({ browser }, provide) {
     const viewport = { width: 1280, height: 900 };
@@ -28,8 +28,11 @@ const test = base.extend<{ admin: Page; title: string }>({
     await provide(page);
     await context.close();
   },
-  title: ({ browserName }, provide) => provide(`Test ${browserName} ${randomUUID().slice(0, 8)}`),
 });
+
+function createTitle(): string {
+  return `Test ${randomUUID().slice(0, 8)}`;
+}
 
 function getPreview(admin: Page): Locator {
   return admin.getByRole('complementary', { name: 'Preview' });
@@ -55,13 +58,15 @@ function getPushTimes(page: Page, title: string): Promise<string[]> {
   );
 }
 
-test('the preview follows typing before anything is saved', async ({ admin, title }) => {
+test('the preview follows typing before anything is saved', async ({ admin }) => {
+  const title = createTitle();
   await fillArticle(admin, { title, body: '## First step\n\nCall [000](tel:000).' });
   await expect(getPreview(admin).getByRole('heading', { name: 'First step' })).toBeVisible();
   await expect(getPreview(admin).getByRole('link', { name: '000' })).toBeVisible();
 });
 
-test('an editor adds and removes sources', async ({ admin, title }) => {
+test('an editor adds and removes sources', async ({ admin }) => {
+  const title = createTitle();
   await fillArticle(admin, { title });
   await pressButton(admin, 'Add a source');
   await admin.getByLabel('Source name').last().fill('Council');
@@ -72,13 +77,15 @@ test('an editor adds and removes sources', async ({ admin, title }) => {
   await expect(admin.getByLabel('Source name')).toHaveValue('Council');
 });
 
-test('Enter in a field saves a draft without publishing it', async ({ admin, title }) => {
+test('Enter in a field saves a draft without publishing it', async ({ admin }) => {
+  const title = createTitle();
   await fillArticle(admin, { title });
   await admin.getByLabel('Title').press('Enter');
   await expect(admin.getByRole('status')).toContainText('as a draft');
 });
 
-test('leaving a form with unsaved text asks first', async ({ admin, title }) => {
+test('leaving a form with unsaved text asks first', async ({ admin }) => {
+  const title = createTitle();
   await fillArticle(admin, { title });
   const dialogPromise = admin.waitForEvent('dialog');
   await admin.close({ runBeforeUnload: true });
@@ -86,7 +93,8 @@ test('leaving a form with unsaved text asks first', async ({ admin, title }) => 
   await expect(admin.getByLabel('Title')).toHaveValue(title);
 });
 
-test('a deleted draft is found by its filter and restored', async ({ admin, title }) => {
+test('a deleted draft is found by its filter and restored', async ({ admin }) => {
+  const title = createTitle();
   await fillArticle(admin, { title });
   await pressButton(admin, 'Save draft');
   await admin.getByRole('link', { name: 'Delete' }).click();
@@ -109,11 +117,8 @@ test('admin pages have no axe violation and no console error', async ({ admin })
   }
 });
 
-test('raw HTML and javascript: links are inert in admin and app', async ({
-  admin,
-  page,
-  title,
-}) => {
+test('raw HTML and javascript: links are inert in admin and app', async ({ admin, page }) => {
+  const title = createTitle();
   await fillArticle(admin, { title, body: HOSTILE_BODY });
   await saveAs(admin, 'Publish');
   await openApp(page, { path: `/learn/${admin.url().split('/').at(-1)}` });
@@ -128,7 +133,8 @@ test('raw HTML and javascript: links are inert in admin and app', async ({
   await saveAs(admin, 'Unpublish');
 });
 
-test('an article appears in and leaves an open, signed-in app', async ({ admin, page, title }) => {
+test('an article appears in and leaves an open, signed-in app', async ({ admin, page }) => {
+  const title = createTitle();
   await openApp(page);
   await signIn(page, createEmailAddress());
   await openTab(page, 'Learn');
@@ -142,7 +148,8 @@ test('an article appears in and leaves an open, signed-in app', async ({ admin, 
   await expect(page.getByRole('button', { name: title })).toBeHidden();
 });
 
-test('a reminder notifies a signed-in app until unpublished', async ({ admin, page, title }) => {
+test('a reminder notifies a signed-in app until unpublished', async ({ admin, page }) => {
+  const title = createTitle();
   await openApp(page, { settings: { region: REGION }, startTime: START_TIME });
   await signIn(page, createEmailAddress());
   await openTab(page, 'Reminders');
@@ -158,7 +165,8 @@ test('a reminder notifies a signed-in app until unpublished', async ({ admin, pa
   await expect.poll(() => getPushTimes(page, title)).toEqual([]);
 });
 
-test('a guest gets an article and a reminder on tab focus', async ({ admin, page, title }) => {
+test('a guest gets an article and a reminder on tab focus', async ({ admin, page }) => {
+  const title = createTitle();
   await openApp(page, { settings: { region: REGION }, startTime: START_TIME });
 
   await fillReminder(admin, { ...REMINDER, title });
@@ -175,7 +183,8 @@ test('a guest gets an article and a reminder on tab focus', async ({ admin, page
   await saveAs(admin, 'Unpublish');
 });
 
-test('a reminder does not appear in another region', async ({ admin, page, title }) => {
+test('a reminder does not appear in another region', async ({ admin, page }) => {
+  const title = createTitle();
   await fillReminder(admin, { ...REMINDER, title: `${title} central` });
   await saveAs(admin, 'Publish');
   await fillReminder(admin, { ...REMINDER, title: `${title} north`, regionName: 'Northern NT' });

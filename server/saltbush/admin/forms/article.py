@@ -110,4 +110,4 @@ class ArticleForm(ContentForm[ArticleRow]):
 
     def create_source_template(self) -> SourceForm:
         """Return a blank row, whose `__index__` editor.js replaces when it adds one."""
-        return SourceForm(prefix="sources-__index__")
+        return SourceForm(prefix="sources-__index__-")
