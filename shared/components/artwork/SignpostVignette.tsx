@@ -17,10 +17,10 @@ export function SignpostVignette({ icon }: { icon: IconName }): ReactElement {
   const artwork = useArtworkColors();
   return (
     <View aria-hidden style={styles.frame}>
-      <Svg width={SIZE} height={SIZE} viewBox="190 50 170 170">
+      <Svg width={SIZE} height={SIZE} viewBox="195 74 150 150">
         <Backdrop />
-        <GumTree x={326} y={184} scale={0.6} />
-        <Rect x={256} y={140} width={5} height={56} rx={2} fill={artwork.trunk} />
+        <GumTree x={314} y={186} scale={0.55} />
+        <Rect x={253} y={150} width={5} height={50} rx={2} fill={artwork.trunk} />
       </Svg>
       <View style={styles.sign}>
         <Icon name={icon} size={24} color="onAccent" />
