@@ -68,9 +68,9 @@ test('an edit makes the family’s copy out of date until it is sent again', asy
   await sendAsNewUser(page, { Nan: address });
   await expect(getResult(page, 'Nan', 'Sent')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Edit household' }).click();
+  await page.getByRole('button', { name: 'Edit: Household' }).click();
   await page.getByRole('textbox', { name: /notes/i }).fill('The spare key is with Jo.');
-  await page.getByRole('button', { name: /exit|close/i }).click();
+  await page.getByRole('button', { name: 'Exit' }).click();
 
   await page.getByRole('button', { name: 'Send again' }).click();
 

@@ -79,9 +79,9 @@ test('send results and notices', async ({ page, captureScreen }) => {
   await clickButton(page, 'Back');
   await captureScreen('plan-email-failed');
   await clickButton(page, 'Dismiss');
-  await clickButton(page, 'Edit household');
+  await clickButton(page, 'Edit: Household');
   await page.getByRole('textbox', { name: /notes/i }).fill('The spare key is with Jo.');
-  await clickButton(page, /exit|close/i);
+  await clickButton(page, 'Exit');
   await page.getByRole('button', { name: 'Send again' }).scrollIntoViewIfNeeded();
   await captureScreen('plan-family-copy-outdated');
   await clickButton(page, 'Send to family');

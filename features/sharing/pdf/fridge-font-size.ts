@@ -13,9 +13,11 @@ const PRINT_SCALE = 1.07;
 const CONTENT_WIDTH = (PDF_PAGE.width - 2 * PDF_PAGE.margin) / PRINT_SCALE;
 const CONTENT_HEIGHT = (PDF_PAGE.height - 2 * PDF_PAGE.margin) / PRINT_SCALE;
 
-/** An upper bound in em for a typical character of each class, with room for ragged line ends. */
+const SPACE_WIDTH = 0.3;
+
+/** A generous width in em for a typical character of each class. */
 function estimateCharacterWidth(character: string): number {
-  if (/[MWmw@%]/.test(character)) return 0.95;
+  if (/[MWmw@%]/.test(character)) return 1.05;
   if (/[A-Z]/.test(character)) return 0.76;
   if (/[ -\u024f\u2010-\u2027]/.test(character)) return 0.55;
   return /\p{Extended_Pictographic}/u.test(character) ? 1.3 : 1.05;
@@ -25,11 +27,27 @@ function estimateTextWidth(text: string): number {
   return Array.from(text).reduce((sum, character) => sum + estimateCharacterWidth(character), 0);
 }
 
+/** Wraps as a browser does: a word moves to the next line, and breaks only if it fills one. */
+function estimateLineCount(text: string, lineWidth: number): number {
+  let lineCount = 1;
+  let usedWidth = 0;
+  for (const word of text.trim().split(/\s+/)) {
+    const wordWidth = estimateTextWidth(word) + SPACE_WIDTH;
+    if (usedWidth > 0 && usedWidth + wordWidth > lineWidth) {
+      lineCount += 1;
+      usedWidth = 0;
+    }
+    lineCount += Math.floor(wordWidth / lineWidth);
+    usedWidth += wordWidth % lineWidth;
+  }
+  return lineCount;
+}
+
 /** `lineWidth` and the result are in em of the page's font size. */
 function estimateRowHeight(row: DocumentRow, lineWidth: number): number {
   const fontScale = ROW_FONT_SCALES[row.style];
-  const textWidth = estimateTextWidth(`${row.text} ${row.trailingText ?? ''}`) * fontScale;
-  const lineCount = Math.ceil(textWidth / (lineWidth - PDF_METRICS.markerWidth));
+  const text = `${row.text} ${row.trailingText ?? ''}`;
+  const lineCount = estimateLineCount(text, (lineWidth - PDF_METRICS.markerWidth) / fontScale);
   return (lineCount * PDF_METRICS.lineHeight + PDF_METRICS.rowGap) * fontScale;
 }
 
