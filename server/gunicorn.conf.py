@@ -10,6 +10,8 @@ worker_class = "gevent"
 graceful_timeout = 5
 # Longer than the 60 s idle timeout of common load balancers, so that they close first.
 keepalive = 75
+# Its default path is shared by every instance on a host.
+control_socket_disable = True
 
 
 def post_fork(_server: object, _worker: object) -> None:

@@ -1,5 +1,6 @@
 """The SQLAlchemy set-up. Route handlers and tasks commit; query functions do not."""
 
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 from enum import Enum as PythonEnum
 from pathlib import Path
@@ -10,7 +11,20 @@ from flask import Flask
 from flask.cli import with_appcontext
 from flask_migrate import Migrate, upgrade
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import URL, DateTime, Enum, MetaData, NullPool, Text, create_engine, make_url, text
+from pydantic_core import from_json
+from sqlalchemy import (
+    URL,
+    DateTime,
+    Enum,
+    Executable,
+    MetaData,
+    NullPool,
+    Row,
+    Text,
+    create_engine,
+    make_url,
+    text,
+)
 from sqlalchemy.orm import DeclarativeBase
 
 from saltbush.config import Settings
@@ -18,13 +32,15 @@ from saltbush.config import Settings
 MIGRATIONS_DIRECTORY = Path(__file__).resolve().parent.parent / "migrations"
 
 ENGINE_OPTIONS = {
-    "pool_size": 10,
+    "pool_size": 8,
     "max_overflow": 0,
     "pool_timeout": 10,
     "connect_args": {"connect_timeout": 5},
     # Parameters hold plans and addresses, which must stay out of logged exceptions.
     "hide_parameters": True,
+    "json_deserializer": from_json,
 }
+AUTOCOMMIT_BIND = "autocommit"
 
 
 class Base(DeclarativeBase):
@@ -54,11 +70,20 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 
 
 def init_database(app: Flask, settings: Settings) -> None:
-    app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(settings.database_url)
-    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = ENGINE_OPTIONS
+    options = {**ENGINE_OPTIONS, "url": parse_database_url(settings.database_url)}
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = options
+    app.config["SQLALCHEMY_BINDS"] = {
+        AUTOCOMMIT_BIND: {**options, "isolation_level": "AUTOCOMMIT", "pool_reset_on_return": None}
+    }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     app.cli.add_command(prepare_database)
+
+
+def fetch_rows(query: Executable, parameters: Mapping[str, object]) -> Sequence[Row[Any]]:
+    """Read committed rows outside `db.session`: one round trip, with no BEGIN or ROLLBACK."""
+    with db.engines[AUTOCOMMIT_BIND].connect() as connection:
+        return connection.execute(query, parameters).all()
 
 
 def parse_database_url(database_url: str) -> URL:

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from time import time
 
-from flask import Flask
+from flask import Flask, request
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
@@ -14,6 +14,12 @@ limiter = Limiter(get_remote_address)
 limit_sign_in_by_ip = limiter.shared_limit(
     lambda: get_settings().sign_in_ip_rate_limit, scope="sign-in"
 )
+
+
+@limiter.request_filter
+def _is_exempt() -> bool:
+    """Sign-in is always a POST. Resolving limits is a measurable part of a sync request."""
+    return request.method != "POST"
 
 
 def init_rate_limits(app: Flask, settings: Settings) -> None:

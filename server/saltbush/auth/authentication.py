@@ -8,7 +8,7 @@ from sqlalchemy import text
 
 from saltbush.auth.errors import AccountDeletedError, InvalidTokenError
 from saltbush.auth.tokens import decode_token
-from saltbush.database import db
+from saltbush.database import fetch_rows
 
 SELECT_SESSION = text("""
     SELECT sessions.id, users.id AS user_id, users.change_sequence
@@ -26,12 +26,13 @@ class CurrentSession(NamedTuple):
 
 
 def authenticate_token(token: str) -> CurrentSession:
-    row = db.session.execute(SELECT_SESSION, decode_token(token)._asdict()).first()
-    if row is None:
+    rows = fetch_rows(SELECT_SESSION, decode_token(token)._asdict())
+    if not rows:
         raise AccountDeletedError
-    if row.id is None:
+    session_id, user_id, change_sequence = rows[0]
+    if session_id is None:
         raise InvalidTokenError
-    return CurrentSession(*row)
+    return CurrentSession(session_id, user_id, change_sequence)
 
 
 def authenticate_request() -> None:

@@ -1,7 +1,8 @@
 """Signs and verifies the JWTs."""
 
 from datetime import datetime
-from functools import cache
+from functools import cache, lru_cache
+from time import time
 from typing import NamedTuple
 
 import jwt
@@ -11,6 +12,7 @@ from saltbush.auth.errors import InvalidTokenError
 from saltbush.config import get_settings
 
 ALGORITHM = "HS256"
+VERIFIED_TOKEN_CACHE_SIZE = 4096
 
 
 class TokenClaims(NamedTuple):
@@ -24,16 +26,24 @@ def encode_token(claims: TokenClaims, issued_at: datetime, expires_at: datetime)
 
 
 def decode_token(token: str) -> TokenClaims:
+    claims, expiry_timestamp = _verify_token(token, _load_key(get_settings().jwt_secret))
+    # The cached result may have expired since it was verified.
+    if expiry_timestamp <= time():
+        raise InvalidTokenError
+    return claims
+
+
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def _verify_token(token: str, key: jwt.Key) -> tuple[TokenClaims, int]:
+    """Cached, because a device syncs in bursts and PyJWT would be a quarter of an empty pull."""
     try:
+        # An instance whose clock is a little behind must accept another's new token.
         payload = jwt.decode(
-            token,
-            _load_key(get_settings().jwt_secret),
-            # An instance whose clock is a little behind must accept another's new token.
-            options={"require": ["sub", "sid", "exp"], "verify_iat": False},
+            token, key, options={"require": ["sub", "sid", "exp"], "verify_iat": False}
         )
     except (jwt.InvalidTokenError, UnicodeError) as error:
         raise InvalidTokenError from error
-    return TokenClaims(auth_id=payload["sub"], session_id=payload["sid"])
+    return TokenClaims(auth_id=payload["sub"], session_id=payload["sid"]), payload["exp"]
 
 
 @cache

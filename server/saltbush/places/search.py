@@ -6,6 +6,7 @@ from collections.abc import Iterable, Iterator
 from functools import cache
 from heapq import nsmallest
 from pathlib import Path
+from sys import intern
 from typing import NamedTuple
 
 from saltbush.places.query import Interpretation, interpret_query, split_words
@@ -61,7 +62,9 @@ class PlaceIndex:
 
 def read_places() -> list[PlaceRow]:
     with PLACES_PATH.open(encoding="utf-8", newline="") as file:
-        return [PlaceRow(**row) for row in csv.DictReader(file)]
+        _header, *rows = csv.reader(file)
+    # Interning stores each state, postcode and repeated coordinate once.
+    return [PlaceRow(*map(intern, row)) for row in rows]
 
 
 @cache

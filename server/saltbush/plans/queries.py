@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic_core import to_json
 from sqlalchemy import text
 
-from saltbush.database import db
+from saltbush.database import db, fetch_rows
 from saltbush.plans.records import StoredPlan
 
 COLUMNS = ", ".join(StoredPlan._fields)
@@ -52,7 +52,7 @@ def find_plan(owner_id: UUID, plan_id: UUID) -> StoredPlan | None:
 
 def list_changed_plans(owner_id: UUID, since: int, limit: int) -> list[StoredPlan]:
     parameters = {"owner_id": owner_id, "since": since, "limit": limit}
-    return [StoredPlan(*row) for row in db.session.execute(SELECT_CHANGES, parameters)]
+    return [StoredPlan(*row) for row in fetch_rows(SELECT_CHANGES, parameters)]
 
 
 def count_live_plans(owner_id: UUID) -> int:

@@ -44,6 +44,12 @@ def test_expired_token_is_refused(app, client, resident):
     assert get_account(client, token).json["code"] == "invalid_token"
 
 
+def test_token_that_expires_after_a_successful_request_is_refused(client, resident, monkeypatch):
+    get_account(client, resident.token)
+    monkeypatch.setattr("saltbush.auth.tokens.time", lambda: read_claims(resident.token)["exp"])
+    assert get_account(client, resident.token).json["code"] == "invalid_token"
+
+
 def test_old_and_new_tokens_both_work_after_a_refresh(client, resident):
     new_token = resident.client.post("/auth/refresh").json["token"]
     assert get_account(client, new_token).json == resident.user
