@@ -101,6 +101,14 @@ for (const [name, plan] of Object.entries(STATUS_CARD_PLANS)) {
   });
 }
 
+test('shared status card', async ({ page }, { project }) => {
+  await openPlan(page, '/share', { isGuest: true });
+  const downloadEvent = page.waitForEvent('download');
+  await clickButton(page, 'Share card');
+  const variant = project.name.replace('screens-', '');
+  await (await downloadEvent).saveAs(`screenshots/${variant}/shared-status-card.png`);
+});
+
 for (const [name, plan] of Object.entries(DOCUMENT_PLANS)) {
   test(`email and PDF: ${name}`, async ({ page, request }, { project }) => {
     test.skip(project.name !== 'screens-light', 'Both documents have one appearance.');

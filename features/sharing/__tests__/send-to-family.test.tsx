@@ -77,6 +77,27 @@ describe('sending', () => {
     expect(getEmailedAddresses(api)).toEqual(['nan@example.com']);
   });
 
+  test('a person typed while the request is in flight stays in the form', async () => {
+    const seed = createPlanSeed();
+    const { services } = await createTestPhone({ email: SENDER_EMAIL, plans: [seed] });
+    const adapter = services.httpAdapter;
+    let releaseRequest = () => {};
+    const release = new Promise<void>((resolve) => (releaseRequest = resolve));
+    services.httpAdapter = async (config) => {
+      if (config.url?.endsWith('/send')) await release;
+      return adapter(config);
+    };
+    await launchApp(services, `/plans/${seed.id}/send`);
+    await sendTo('nan@example.com');
+    await pressButton('Add another');
+    await act(async () => fireEvent.changeText(getEmailField(2), 'sam@exa'));
+
+    releaseRequest();
+
+    await screen.findByText('Sent to nan@example.com.');
+    expect(getEmailField(1)).toHaveDisplayValue('sam@exa');
+  });
+
   test('nothing is sent while the plan has changes that cannot be uploaded', async () => {
     const seed = createPlanSeed();
     const { services, client } = await createTestPhone({ email: SENDER_EMAIL, plans: [seed] });

@@ -10,7 +10,7 @@ import { NOTICES } from '@/shared/generated/reference';
 export function SendNotice({ storedPlan }: { storedPlan: StoredPlan }): ReactElement | null {
   const isOnline = useIsOnline();
   const session = useSession();
-  const { ownerId, plan } = storedPlan;
+  const { ownerId, plan, refusal } = storedPlan;
 
   if (!isOnline) {
     return (
@@ -28,6 +28,17 @@ export function SendNotice({ storedPlan }: { storedPlan: StoredPlan }): ReactEle
         icon="user"
         title="Sign in to send by email"
         message="You’ll come straight back here. Sharing the PDF needs no account."
+      />
+    );
+  }
+  if (refusal) {
+    return (
+      <Banner
+        role="alert"
+        tone="caution"
+        icon="cloud-off"
+        title="This plan can’t be emailed until it syncs"
+        message={refusal.message}
       />
     );
   }

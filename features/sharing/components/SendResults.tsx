@@ -13,7 +13,6 @@ import { Button } from '@/shared/components/Button';
 import { RowGroup } from '@/shared/components/Card';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { SPACING } from '@/shared/constants/layout';
-import { useIsLargeText } from '@/shared/hooks/useTextStyle';
 import { formatDay } from '@/shared/utils/dates';
 
 import type { PlanSender } from '../hooks/useSendPlan';
@@ -42,37 +41,38 @@ interface SendRowProps {
 }
 
 function SendRow({ send, sender, canSend }: SendRowProps): ReactElement {
-  const isLargeText = useIsLargeText();
   const { runCommand, pendingCommand } = sender;
   const label = getRecipientLabel(getSendRecipient(send));
   const isRetrying = pendingCommand?.type === 'retry' && pendingCommand.sendId === send.id;
   return (
-    <View role="listitem" aria-label={label} style={[styles.send, !isLargeText && styles.row]}>
-      <View style={isLargeText ? styles.wideText : styles.text}>
-        <AppText weight="semibold">{label}</AppText>
-        {send.recipientName ? (
-          <AppText variant="caption" color="textSecondary">
-            {send.recipientEmail}
-          </AppText>
-        ) : null}
-        <AppText variant="caption" color={send.failureReason ? 'danger' : 'textSecondary'}>
-          {describeSend(send)}
+    <View role="listitem" aria-label={label} style={styles.send}>
+      <View style={styles.line}>
+        <AppText weight="semibold" style={styles.name}>
+          {label}
         </AppText>
-      </View>
-      <View style={[styles.result, !isLargeText && styles.trailingResult]}>
         <Badge label={send.result} {...RESULT_BADGES[send.result]} />
-        {send.result === 'Failed' && (
-          <Button
-            label="Retry"
-            aria-label={`Retry sending to ${label}`}
-            size="small"
-            variant="tonal"
-            isBusy={isRetrying}
-            isDisabled={!canSend || (pendingCommand !== undefined && !isRetrying)}
-            onPress={() => runCommand({ type: 'retry', sendId: send.id })}
-          />
-        )}
       </View>
+      {send.recipientName ? (
+        <AppText variant="caption" color="textSecondary">
+          {send.recipientEmail}
+        </AppText>
+      ) : null}
+      <AppText variant="caption" color={send.failureReason ? 'danger' : 'textSecondary'}>
+        {describeSend(send)}
+      </AppText>
+      {send.result === 'Failed' && (
+        <Button
+          label="Retry"
+          aria-label={`Retry sending to ${label}`}
+          icon="rotate-cw"
+          size="small"
+          variant="tonal"
+          isBusy={isRetrying}
+          isDisabled={!canSend || (pendingCommand !== undefined && !isRetrying)}
+          onPress={() => runCommand({ type: 'retry', sendId: send.id })}
+          style={styles.retry}
+        />
+      )}
     </View>
   );
 }
@@ -100,10 +100,14 @@ export function SendResults({ sends, ...rowProps }: SendResultsProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  send: { alignItems: 'flex-start', gap: SPACING.sm, paddingVertical: SPACING.md },
-  row: { flexDirection: 'row', gap: SPACING.md },
-  text: { flex: 1 },
-  wideText: { width: '100%' },
-  result: { alignItems: 'flex-start', gap: SPACING.sm },
-  trailingResult: { alignItems: 'flex-end' },
+  send: { paddingVertical: SPACING.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  name: { flexShrink: 1 },
+  retry: { alignSelf: 'flex-start', marginTop: SPACING.sm },
 });

@@ -18,7 +18,7 @@ export function useExportPdf(): PdfExport {
   const { region } = useSettings();
   const { mutate, isPending } = useMutation({
     mutationFn: (plan: Plan) => pdfExporter.exportPdf(createPlanPdf(plan, region)),
-    onError: () => showErrorMessage('Couldn’t make the PDF. Free up some space and try again.'),
+    onError: () => showErrorMessage('Couldn’t make the PDF. Try again.'),
   });
   return { exportPdf: mutate, isExporting: isPending };
 }

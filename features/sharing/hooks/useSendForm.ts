@@ -1,8 +1,8 @@
-import { useFormik } from 'formik';
+import { useFormik, type FormikHelpers } from 'formik';
 import { useEffect } from 'react';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 
-import { parseRecipients, type Recipient } from '@/domain/family-sends';
+import { parseRecipients } from '@/domain/family-sends';
 import { ApiError } from '@/services/api';
 import { useServices } from '@/services/services-context';
 import { showErrorMessage } from '@/shared/utils/messages';
@@ -11,49 +11,58 @@ import {
   BLANK_RECIPIENT,
   findEntryIndex,
   validateSendForm,
+  type RecipientEntry,
   type SendFormValues,
 } from '../send-form';
 import type { PlanSender } from './useSendPlan';
 
 export type SendForm = ReturnType<typeof useFormik<SendFormValues>>;
+type SendFormHelpers = FormikHelpers<SendFormValues>;
 
-/** Unsent forms by plan id, so that leaving the screen loses no typing. */
-const draftStore = create<Record<string, SendFormValues | undefined>>(() => ({}));
+/** The latest values by plan id, so that leaving the screen loses no typing. */
+const draftStore = createStore<Record<string, SendFormValues | undefined>>(() => ({}));
+
+/** The server is stricter about addresses, and indexes its errors by parsed recipient. */
+function showServerErrors(error: Error, entries: RecipientEntry[], helpers: SendFormHelpers): void {
+  if (!(error instanceof ApiError)) return;
+  parseRecipients(entries).forEach(({ email }, index) => {
+    const message = error.fieldErrors[`recipients.${index}.email`];
+    helpers.setFieldError(`entries.${findEntryIndex(entries, email)}.email`, message);
+  });
+}
 
 export function useSendForm(planId: string, sender: PlanSender, onSent: () => void): SendForm {
   const { generateId } = useServices();
 
-  function createBlankValues(): SendFormValues {
-    return { entries: [{ ...BLANK_RECIPIENT, key: generateId() }], senderName: '' };
+  function createValues(entries: RecipientEntry[]): SendFormValues {
+    const blankEntry = { ...BLANK_RECIPIENT, key: generateId() };
+    return { entries: entries.length > 0 ? entries : [blankEntry], senderName: '' };
   }
 
-  const form = useFormik<SendFormValues>({
-    initialValues: draftStore.getState()[planId] ?? createBlankValues(),
-    validate: validateSendForm,
-    onSubmit: ({ entries, senderName }, { resetForm, setFieldError, setSubmitting }) => {
-      const recipients = parseRecipients(entries);
+  /** Keeps whatever was typed while the request was in flight. */
+  function removeSentEntries(sentEntries: RecipientEntry[], helpers: SendFormHelpers): void {
+    const currentEntries = draftStore.getState()[planId]?.entries ?? [];
+    const unsentEntries = currentEntries.filter((entry) => !sentEntries.includes(entry));
+    helpers.resetForm({ values: createValues(unsentEntries) });
+  }
 
-      /** The server is stricter about addresses, and indexes its errors by `recipients`. */
-      function showServerError(error: ApiError, recipient: Recipient, index: number): void {
-        const message = error.fieldErrors[`recipients.${index}.email`];
-        setFieldError(`entries.${findEntryIndex(entries, recipient.email)}.email`, message);
-      }
-
-      setSubmitting(false);
-      sender.runCommand(
-        { type: 'send', recipients, senderName: senderName.trim() },
-        {
-          onSuccess: () => {
-            resetForm({ values: createBlankValues() });
-            onSent();
-          },
-          onError: (error) => {
-            if (!(error instanceof ApiError)) return;
-            recipients.forEach((recipient, index) => showServerError(error, recipient, index));
-          },
+  function handleSubmit({ entries, senderName }: SendFormValues, helpers: SendFormHelpers): void {
+    sender.runCommand(
+      { type: 'send', recipients: parseRecipients(entries), senderName: senderName.trim() },
+      {
+        onSuccess: () => {
+          removeSentEntries(entries, helpers);
+          onSent();
         },
-      );
-    },
+        onError: (error) => showServerErrors(error, entries, helpers),
+      },
+    );
+  }
+
+  const form = useFormik({
+    initialValues: draftStore.getState()[planId] ?? createValues([]),
+    validate: validateSendForm,
+    onSubmit: handleSubmit,
   });
 
   useEffect(() => draftStore.setState({ [planId]: form.values }), [planId, form.values]);

@@ -18,7 +18,7 @@ import { showErrorMessage, showMessage } from '@/shared/utils/messages';
 import { getSendsQueryKey } from './useFamilySends';
 
 const UPLOAD_FAILED_MESSAGE =
-  'Nothing was sent, because this plan’s latest changes haven’t reached your account. Check your connection and try again.';
+  'Nothing was sent, because this plan’s latest changes haven’t reached your account yet.';
 
 export type SendCommand =
   | { type: 'send'; recipients: Recipient[]; senderName?: string }
@@ -79,9 +79,7 @@ export function useSendPlan(storedPlan: StoredPlan, sends: FamilySend[]): PlanSe
 
   async function executeCommand(command: SendCommand): Promise<FamilySend[]> {
     if (storedPlan.ownerId === null) await saveGuestPlansToAccount([storedPlan.id]);
-    if (!(await uploadPlan(storedPlan.id))) {
-      throw new Error(storedPlan.refusal?.message ?? UPLOAD_FAILED_MESSAGE);
-    }
+    if (!(await uploadPlan(storedPlan.id))) throw new Error(UPLOAD_FAILED_MESSAGE);
     if (command.type === 'retry') return [await retrySend(client, command.sendId)];
     if (command.senderName) await updateAccount({ displayName: command.senderName });
     return sendToRecipients(command.recipients);

@@ -45,7 +45,7 @@ export function ShareStatusScreen({ route }: RootScreenProps<'ShareStatus'>): Re
       <AppText variant="display" headingLevel={1}>
         Share status
       </AppText>
-      <AppText color="textSecondary">Encourage friends and neighbours to make a plan too.</AppText>
+      <AppText color="textSecondary">Encourage your neighbours to plan too.</AppText>
       <StatusCard ref={cardRef} content={content} />
       <Banner
         tone="neutral"
