@@ -11,7 +11,7 @@ export interface TopicGroup {
 
 export const ARTICLE_TOPICS = Object.keys(LABELS.topic) as ArticleTopic[];
 
-/** About 170 words a minute. Counting characters keeps this constant-time for a list row. */
+/** About 170 words a minute. */
 const CHARACTERS_PER_MINUTE = 1000;
 
 export function getReadingMinutes(article: Article): number {

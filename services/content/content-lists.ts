@@ -2,8 +2,9 @@ import type { Article } from '@/domain/articles';
 import type { Region } from '@/domain/regions';
 import type { Reminder } from '@/domain/reminders';
 import type { ContentRequest } from '@/services/api/content-api';
-import articleSnapshot from '@/shared/generated/articles.json';
-import reminderSnapshot from '@/shared/generated/reminders.json';
+// Metro inlines the require of a named import, but evaluates a default import at start-up.
+import { articles as articleSnapshot } from '@/shared/generated/articles.json';
+import { reminders as reminderSnapshot } from '@/shared/generated/reminders.json';
 
 export interface ContentList<Item> {
   key: string;
@@ -15,7 +16,7 @@ export interface ContentList<Item> {
 export const ARTICLE_LIST: ContentList<Article> = {
   key: 'articles',
   request: { resource: 'articles' },
-  getSnapshot: () => articleSnapshot.articles as Article[],
+  getSnapshot: () => articleSnapshot as Article[],
 };
 
 export function getReminderList(region: Region): ContentList<Reminder> {
@@ -23,6 +24,6 @@ export function getReminderList(region: Region): ContentList<Reminder> {
     key: `reminders.${region}`,
     request: { resource: 'reminders', params: { region } },
     getSnapshot: () =>
-      (reminderSnapshot.reminders as Reminder[]).filter((reminder) => reminder.region === region),
+      (reminderSnapshot as Reminder[]).filter((reminder) => reminder.region === region),
   };
 }

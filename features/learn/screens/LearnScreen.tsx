@@ -50,9 +50,7 @@ export function LearnScreen(): ReactElement {
     <Screen isScrollable={false}>
       <GroupedList
         groups={groups}
-        renderRow={(article) => (
-          <ArticleRow article={article} isSearchResult={searchQuery !== ''} />
-        )}
+        renderRow={(article) => <ArticleRow article={article} />}
         header={header}
         footer={articles && <OfficialWarnings />}
         emptyState={articles ? emptyState : null}

@@ -24,7 +24,7 @@ export function NotificationSetting(): ReactElement | null {
       <RowGroup>
         <NotificationSwitch gateway={pushGateway} />
       </RowGroup>
-      <AppText variant="caption" color="textSecondary" style={styles.notice}>
+      <AppText variant="caption" color="textSecondary">
         {NOTICES.checkRating}
       </AppText>
     </View>
@@ -56,7 +56,4 @@ function NotificationSwitch({ gateway }: { gateway: PushGateway }): ReactElement
   );
 }
 
-const styles = StyleSheet.create({
-  container: { gap: SPACING.sm },
-  notice: { paddingHorizontal: SPACING.xs },
-});
+const styles = StyleSheet.create({ container: { gap: SPACING.sm } });
