@@ -1,8 +1,8 @@
-from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
 
+from tests.support.concurrency import run_concurrently
 from tests.support.family_sends import NAN, SAM, PlanSender, build_recipients
 
 
@@ -65,7 +65,6 @@ def test_repeated_request_succeeds_at_the_limit(sender):
 
 
 def test_concurrent_requests_stop_at_the_limit(sender):
-    with ThreadPoolExecutor(8) as pool:
-        responses = list(pool.map(lambda _: sender.send(*build_recipients(10)), range(8)))
+    responses = run_concurrently([lambda: sender.send(*build_recipients(10))] * 8)
 
     assert sorted(response.status_code for response in responses) == [202] * 5 + [429] * 3

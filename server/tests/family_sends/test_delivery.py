@@ -1,10 +1,9 @@
-from concurrent.futures import ThreadPoolExecutor
-
 import pytest
 from kombu.exceptions import OperationalError
 
 from saltbush.family_sends import claims, tasks
 from saltbush.mail import PermanentMailError
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import build_plan
 from tests.support.family_sends import NAN, SAM
 
@@ -121,8 +120,7 @@ def test_task_that_runs_twice_sends_one_email(sender, task_queue, inbox):
 def test_concurrent_runs_of_one_task_send_one_email(sender, task_queue, inbox):
     [send] = sender.send(NAN).json["sends"]
 
-    with ThreadPoolExecutor(4) as pool:
-        list(pool.map(task_queue.run_task, [send["id"]] * 4))
+    run_concurrently([lambda: task_queue.run_task(send["id"])] * 4)
 
     assert len(inbox.messages) == 1
 

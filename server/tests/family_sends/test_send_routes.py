@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
@@ -6,6 +5,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from saltbush.plans.tasks import purge_deleted_plans
+from tests.support.concurrency import run_concurrently
 from tests.support.factories import build_plan
 from tests.support.family_sends import NAN, SAM, PlanSender, build_recipients
 
@@ -52,8 +52,7 @@ def test_repeated_request_returns_the_first_sends(sender):
 
 def test_concurrent_repeats_send_one_email_to_each_recipient(sender, task_queue, inbox):
     request_id = uuid4()
-    with ThreadPoolExecutor(4) as pool:
-        responses = list(pool.map(lambda _: sender.send(NAN, SAM, request_id=request_id), range(4)))
+    responses = run_concurrently([lambda: sender.send(NAN, SAM, request_id=request_id)] * 4)
     task_queue.run_all()
 
     assert [response.status_code for response in responses] == [202] * 4
