@@ -1,11 +1,13 @@
 import { getEffectiveDecision } from './eligibility';
 import { isValidPhone } from './phone';
 import { getNamedDestinations, type Plan, type WizardStep } from './plan';
+import type { StepSection } from './progress';
 import { classifyTrigger, type TriggerTiming } from './trigger-check';
 
 export interface PlanAdvice {
   id: string;
   step: WizardStep;
+  section?: StepSection;
   /** A `risk` is an unsafe answer; a `gap` is a missing one. */
   severity: 'risk' | 'gap';
   title: string;
@@ -49,6 +51,7 @@ const RULES: PlanCheckRule[] = [
   {
     id: 'lastResortDestination',
     step: 6,
+    section: 'destinations',
     severity: 'risk',
     title: 'One of your places is a last resort',
     detail: 'Keep it as your backup. Plan to go to family, friends or a large town.',
@@ -74,6 +77,7 @@ const RULES: PlanCheckRule[] = [
   {
     id: 'singleDestination',
     step: 6,
+    section: 'destinations',
     severity: 'gap',
     title: 'Add a second place to go',
     detail: 'The way to your first may be closed.',
@@ -82,6 +86,7 @@ const RULES: PlanCheckRule[] = [
   {
     id: 'missingRoute',
     step: 6,
+    section: 'destinations',
     severity: 'gap',
     title: 'Add a route for each place',
     detail: 'Write down the roads, in case maps don’t load.',
@@ -90,6 +95,7 @@ const RULES: PlanCheckRule[] = [
   {
     id: 'missingTransport',
     step: 6,
+    section: 'transport',
     severity: 'gap',
     title: 'Say how everyone will leave',
     detail: 'Arrange a lift for anyone without a car.',
@@ -98,6 +104,7 @@ const RULES: PlanCheckRule[] = [
   {
     id: 'missingBackupShelter',
     step: 6,
+    section: 'shelter',
     severity: 'gap',
     title: 'Choose a backup shelter',
     detail: 'Know where you’d go if it’s too late to leave.',
@@ -115,6 +122,7 @@ const RULES: PlanCheckRule[] = [
   {
     id: 'missingContact',
     step: 6,
+    section: 'contacts',
     severity: 'gap',
     title: 'Add someone to call',
     detail: 'Someone should know where you’re going.',

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/shared/components/Button';
 import { useIsLargeText } from '@/shared/hooks/useTextStyle';
 
-export function FireNearbyButton(): ReactElement {
+export function FireNearbyButton({ isWide }: { isWide: boolean }): ReactElement {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   return (
@@ -15,7 +15,7 @@ export function FireNearbyButton(): ReactElement {
       variant="secondary"
       size="small"
       onPress={() => navigation.navigate('Shelter')}
-      style={isLargeText && styles.wide}
+      style={isWide && styles.wide}
     />
   );
 }

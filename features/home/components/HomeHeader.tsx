@@ -25,6 +25,7 @@ export function HomeHeader({
 }: HomeHeaderProps): ReactElement {
   // With large text the banner follows the toolbar, so that "Fire nearby?" needs no scrolling.
   const isLargeText = useIsLargeText();
+  const hasCountLabel = planCount > 0 && !isLargeText;
   return (
     <View style={styles.header}>
       <HomeHero />
@@ -33,13 +34,15 @@ export function HomeHeader({
         style={styles.toolbar}
         onLayout={(event) => onToolbarOffsetChange(event.nativeEvent.layout.y)}
       >
-        {!isLargeText && (
+        {hasCountLabel && (
           <AppText variant="label" color="textSecondary" style={styles.planCount}>
-            {planCount > 0 ? formatCount(planCount, 'plan') : 'Get started'}
+            {formatCount(planCount, 'plan')}
           </AppText>
         )}
-        <FireNearbyButton />
-        <IconButton icon="plus" label="New plan" variant="primary" onPress={onCreatePlan} />
+        <FireNearbyButton isWide={!hasCountLabel} />
+        {planCount > 0 && (
+          <IconButton icon="plus" label="New plan" variant="primary" onPress={onCreatePlan} />
+        )}
       </View>
       {isLargeText && <OfficialSiteBanner />}
     </View>

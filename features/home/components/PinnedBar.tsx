@@ -19,7 +19,7 @@ export function PinnedBar({ hasToolbar }: { hasToolbar: boolean }): ReactElement
       {hasToolbar && (
         <View style={styles.toolbar}>
           {!isLargeText && <AppText variant="heading">Your plans</AppText>}
-          <FireNearbyButton />
+          <FireNearbyButton isWide={isLargeText} />
         </View>
       )}
     </View>

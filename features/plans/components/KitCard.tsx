@@ -38,7 +38,7 @@ export function KitCard({ plan, onEditStep, onToggleKitItem }: KitCardProps): Re
   const packedCount = labelledItems.filter((kitItem) => kitItem.packed).length;
 
   return (
-    <SectionCard title="Emergency kit" onEdit={() => onEditStep(6)}>
+    <SectionCard title="Emergency kit" onEdit={() => onEditStep(6, 'kit')}>
       {labelledItems.length === 0 ? (
         <Unanswered text="No kit yet" />
       ) : (

@@ -21,14 +21,14 @@ export function PlanCheck({ plan, onEditStep }: PlanSectionProps): ReactElement 
         detail={hasAdvice ? formatCount(adviceList.length, 'suggestion') : undefined}
       />
       <RowGroup>
-        {adviceList.map(({ id, step, title, detail, severity }) => (
+        {adviceList.map(({ id, step, section, title, detail, severity }) => (
           <ListRow
             key={id}
             icon={severity === 'risk' ? 'alert-circle' : 'plus'}
             tone={severity === 'risk' ? 'caution' : 'info'}
             title={title}
             subtitle={detail}
-            onPress={() => onEditStep(step)}
+            onPress={() => onEditStep(step, section)}
           />
         ))}
         {!hasAdvice && (

@@ -24,7 +24,7 @@ export function PlanStatusNotice({ plan, onEditStep }: PlanSectionProps): ReactE
             ? `Next: ${nextRequirement.message}.`
             : 'Read it through and mark it ready.'
         }
-        onPress={() => onEditStep(nextRequirement?.step ?? REVIEW_STEP)}
+        onPress={() => onEditStep(nextRequirement?.step ?? REVIEW_STEP, nextRequirement?.section)}
       />
     );
   }

@@ -61,7 +61,7 @@ function DestinationRow({
 export function DestinationsCard({ plan, onEditStep }: PlanSectionProps): ReactElement {
   const destinations = getNamedDestinations(plan);
   return (
-    <SectionCard title="Places to go" onEdit={() => onEditStep(6)}>
+    <SectionCard title="Places to go" onEdit={() => onEditStep(6, 'destinations')}>
       {destinations.length === 0 && <Unanswered text="No places yet" />}
       {destinations.map((destination, index) => (
         <DestinationRow key={destination.id} destination={destination} rank={index + 1} />
@@ -74,7 +74,7 @@ export function DestinationsCard({ plan, onEditStep }: PlanSectionProps): ReactE
 export function BackupShelterCard({ plan, onEditStep }: PlanSectionProps): ReactElement {
   const { backupShelter } = plan.trigger;
   return (
-    <SectionCard title="If it’s too late to leave" onEdit={() => onEditStep(6)}>
+    <SectionCard title="If it’s too late to leave" onEdit={() => onEditStep(6, 'shelter')}>
       {backupShelter ? (
         <AppText>{backupShelter}</AppText>
       ) : (
@@ -104,7 +104,7 @@ export function ContactsCard({ plan, onEditStep }: PlanSectionProps): ReactEleme
   const styles = useStyles();
   const contacts = getListedContacts(plan);
   return (
-    <SectionCard title="Contacts" onEdit={() => onEditStep(6)}>
+    <SectionCard title="Contacts" onEdit={() => onEditStep(6, 'contacts')}>
       {contacts.length === 0 ? (
         <Unanswered text="No contacts yet" />
       ) : (

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Plan, WizardStep } from '@/domain/plan';
+import type { StepSection } from '@/domain/progress';
 import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { PressableFade } from '@/shared/components/PressableFade';
@@ -9,7 +10,7 @@ import { MIN_TARGET_SIZE, SPACING } from '@/shared/constants/layout';
 
 export interface PlanSectionProps {
   plan: Plan;
-  onEditStep: (step: WizardStep) => void;
+  onEditStep: (step: WizardStep, section?: StepSection) => void;
 }
 
 interface SectionCardProps {

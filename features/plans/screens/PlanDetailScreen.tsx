@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { getNamedDestinations, getPlanName, type WizardStep } from '@/domain/plan';
+import type { StepSection } from '@/domain/progress';
 import { PlanSyncNotice } from '@/features/account';
 import { OfficialSiteBanner } from '@/features/official-links';
 import { FamilyCopyNotice, ShareActions } from '@/features/sharing';
@@ -34,8 +35,8 @@ function PlanDetail({ storedPlan }: { storedPlan: StoredPlan }): ReactElement {
   const { state } = useWarningsState(storedPlan);
   const hasDestination = getNamedDestinations(plan).length > 0;
 
-  function editStep(step: WizardStep): void {
-    navigation.navigate('Wizard', { planId, step });
+  function editStep(step: WizardStep, section?: StepSection): void {
+    navigation.navigate('Wizard', { planId, step, section });
   }
 
   const menu = (
