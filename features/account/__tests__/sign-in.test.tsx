@@ -69,8 +69,6 @@ describe('the email stage', () => {
 });
 
 describe('the code stage', () => {
-  afterEach(() => jest.useRealTimers());
-
   it('returns to the screen that opened it', async () => {
     const phone = await renderApp({ path: '/account' });
     await pressButton('Sign in or sign up');
@@ -142,9 +140,8 @@ describe('the code stage', () => {
   });
 
   it('sends a new code after 30 seconds', async () => {
-    jest.useFakeTimers({ advanceTimers: true });
-    const { api } = await renderCodeStage();
-    act(() => jest.advanceTimersByTime(30_000));
+    const { api, services } = await renderCodeStage();
+    act(() => services.clock.advanceBy(30_000));
 
     await pressButton('Send a new code');
 

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createReadyPlan } from '@/dev/sample-plans';
 import { openDataLayer } from '@/services/data-layer';
@@ -18,8 +18,9 @@ export async function openTab(name: string) {
   await userEvent.press(await screen.findByRole('tab', { name }));
 }
 
+/** `userEvent.paste` blurs the field afterwards, which fails once a code has closed the screen. */
 export async function pasteText(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 export async function requestCode(emailText = EMAIL) {
