@@ -35,7 +35,9 @@ ENGINE_OPTIONS = {
     "pool_size": 8,
     "max_overflow": 0,
     "pool_timeout": 10,
-    "connect_args": {"connect_timeout": 5},
+    "pool_recycle": 600,
+    # libpq ignores connect_timeout under gevent; tcp_user_timeout (ms) bounds a dead host there.
+    "connect_args": {"connect_timeout": 5, "tcp_user_timeout": 10_000},
     # Parameters hold plans and addresses, which must stay out of logged exceptions.
     "hide_parameters": True,
     "json_deserializer": from_json,
