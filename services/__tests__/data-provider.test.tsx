@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { AppState, Button } from 'react-native';
+import { AppState, Pressable } from 'react-native';
 
 import type { FakeLiveUpdates } from '@/dev/fakes/live-updates';
 import { createSyncedPair, type TestDevice } from '@/test/data-layer/test-device';
@@ -35,7 +35,7 @@ async function renderDataHook<Result>(device: TestDevice, useResult: () => Resul
       <QueryClientProvider client={queryClient}>
         <ErrorBoundary
           fallbackRender={({ resetErrorBoundary }) => (
-            <Button title="Try again" onPress={() => resetErrorBoundary()} />
+            <Pressable role="button" aria-label="Try again" onPress={() => resetErrorBoundary()} />
           )}
         >
           <DataProvider>{children}</DataProvider>
