@@ -29,7 +29,8 @@ export function AppText({
       maxFontSizeMultiplier={TYPE_STYLES[variant].maxScale}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...textProps}
-      style={[textStyle, { color: colors[color] }, style]}
+      // Without a minimum width of 0, a long word overflows its row in a browser.
+      style={[textStyle, { color: colors[color], minWidth: 0 }, style]}
     />
   );
 }

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TARGET_SIZE, RADII, SPACING } from '../constants/layout';
+import { useIsLargeText } from '../hooks/useTextStyle';
 import { createThemedStyles } from '../hooks/useTheme';
 import type { AppMessage } from '../utils/messages';
 import { AppText } from './AppText';
@@ -18,9 +19,14 @@ const BOTTOM_OFFSET = 88;
 export function MessageHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  // Large text makes footers taller than the offset.
+  const edge = useIsLargeText()
+    ? { top: insets.top + SPACING.sm }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
   return (
     <FlashMessage
-      position={{ bottom: insets.bottom + BOTTOM_OFFSET, left: 0, right: 0 }}
+      position={{ ...edge, left: 0, right: 0 }}
+      autoHide={false}
       animated={!isMotionReduced}
       animationDuration={160}
       MessageComponent={MessageCard}
@@ -31,13 +37,20 @@ export function MessageHost(): ReactElement {
 function MessageCard({ message }: { message: AppMessage }): ReactElement {
   const styles = useStyles();
   const { action } = message;
+
+  // The library's own timer outlives its component.
+  useEffect(() => {
+    const timer = setTimeout(() => hideMessage(), message.duration);
+    return () => clearTimeout(timer);
+  }, [message]);
+
   return (
     <View role="alert" style={styles.card}>
       <Icon name={message.type === 'danger' ? 'alert-circle' : 'check'} color="background" />
       <AppText weight="medium" color="background" style={styles.text}>
         {message.message}
       </AppText>
-      {action && (
+      {action ? (
         <PressableFade
           onPress={() => {
             hideMessage();
@@ -48,6 +61,10 @@ function MessageCard({ message }: { message: AppMessage }): ReactElement {
           <AppText weight="bold" color="accentContainer">
             {action.label}
           </AppText>
+        </PressableFade>
+      ) : (
+        <PressableFade aria-label="Dismiss" onPress={() => hideMessage()} style={styles.action}>
+          <Icon name="x" color="background" />
         </PressableFade>
       )}
     </View>
@@ -65,5 +82,10 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.text,
   },
   text: { flex: 1, paddingVertical: SPACING.lg },
-  action: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  action: {
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
 }));
