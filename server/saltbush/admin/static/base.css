@@ -69,7 +69,7 @@ body {
 }
 
 h1 {
-  font-size: 2rem;
+  font-size: min(2rem, 14vw);
   line-height: 1.15;
   letter-spacing: -0.02em;
 }

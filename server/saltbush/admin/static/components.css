@@ -216,3 +216,12 @@ a.item-row:hover {
     display: none;
   }
 }
+
+/* With very large text on a phone, decoration gives way so that words stay whole. */
+@media (max-width: 16em) {
+  .item-row > .tile,
+  .item-row > img,
+  .banner > .icon {
+    display: none;
+  }
+}

@@ -55,7 +55,7 @@ textarea.control {
 }
 
 .code-input {
-  font-size: 1.5rem;
+  font-size: min(1.5rem, 10vw);
   font-weight: 600;
   letter-spacing: 0.2em;
 }
@@ -130,6 +130,12 @@ textarea.control {
   grid-template-columns: minmax(0, 1fr) auto;
   align-items: start;
   gap: 4px;
+  padding-block: 12px 8px;
+  border-top: 1px solid var(--border);
+}
+
+.source-row .field-row {
+  row-gap: 8px;
 }
 
 .source-row > .button {

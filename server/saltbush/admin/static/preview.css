@@ -14,7 +14,7 @@
 }
 
 .preview-title {
-  font-size: 2rem;
+  font-size: min(2rem, 14vw);
   font-weight: 700;
   line-height: 1.15;
   letter-spacing: -0.02em;
@@ -59,7 +59,7 @@
 }
 
 .prose :is(ul, ol) {
-  padding-left: 24px;
+  padding-left: 1.35em;
 }
 
 .prose li + li {
