@@ -46,7 +46,7 @@ def start_private_services(smtp_port: int) -> Iterator[PrivateServices]:
     with (
         TemporaryDirectory() as data_directory,
         _create_postgres(data_directory, str(postgres_port)) as postgres,
-        _create_redis(str(redis_port)) as redis,
+        create_redis(str(redis_port)) as redis,
     ):
         with create_app(settings).app_context():
             upgrade()
@@ -71,7 +71,7 @@ def _create_postgres(data_directory: str, port: str) -> ServiceProcess:
     )
 
 
-def _create_redis(port: str) -> ServiceProcess:
+def create_redis(port: str) -> ServiceProcess:
     return ServiceProcess(
         ["redis-server", "--bind", "127.0.0.1", "--port", port, "--save", ""],
         partial(_is_successful, ["redis-cli", "-h", "127.0.0.1", "-p", port, "ping"]),
