@@ -10,6 +10,7 @@ import { Screen } from '@/shared/components/Screen';
 import { ScreenHeader } from '@/shared/components/ScreenHeader';
 import { ScreenTitle } from '@/shared/components/ScreenTitle';
 import { LABELS } from '@/shared/generated/reference';
+import { useIsLargeText } from '@/shared/hooks/useTextStyle';
 import type { RootScreenProps } from '@/shared/types/navigation';
 
 import { ArticleBody } from '../components/ArticleBody';
@@ -32,11 +33,13 @@ export function ArticleScreen({ route }: RootScreenProps<'Article'>): ReactEleme
 }
 
 function ArticleContent({ article }: { article: Article }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <>
       <ScreenTitle
         label={LABELS.topic[article.topic]}
         title={article.title}
+        variant={isLargeText ? 'title' : 'display'}
         description={article.summary}
       />
       {article.graphic === 'FireDangerRatings' && <FireDangerRatingsGraphic />}

@@ -5,6 +5,7 @@ import type { DateData } from 'react-native-calendars';
 import { AppText } from '@/shared/components/AppText';
 import { PressableFade } from '@/shared/components/PressableFade';
 import { MIN_TARGET_SIZE, RADII } from '@/shared/constants/layout';
+import { TextScaleContext } from '@/shared/hooks/useTextStyle';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 import { formatCount } from '@/shared/utils/text';
 
@@ -21,11 +22,12 @@ export interface CalendarState {
 /** The calendar library renders each day itself, and passes it no props of ours. */
 export const CalendarStateContext = createContext<CalendarState | null>(null);
 
-/** The seven columns cannot grow with the user's text size. */
+/** The seven columns cannot grow, whether the system or `TextScaleContext` scales the text. */
 const MAX_TEXT_SCALE = 1.3;
 
 export function CalendarDay({ date }: { date?: DateData }): ReactElement | null {
   const styles = useStyles();
+  const textScale = Math.min(use(TextScaleContext), MAX_TEXT_SCALE);
   const calendar = use(CalendarStateContext);
   if (!date || !calendar) return null;
 
@@ -38,14 +40,16 @@ export function CalendarDay({ date }: { date?: DateData }): ReactElement | null 
 
   const face = (
     <View style={[styles.face, hasReminders && styles.due, isToday && styles.today]}>
-      <AppText
-        weight={hasReminders || isToday ? 'bold' : 'regular'}
-        color={isToday ? 'onAccent' : dueColor}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        numberOfLines={1}
-      >
-        {date.day}
-      </AppText>
+      <TextScaleContext value={textScale}>
+        <AppText
+          weight={hasReminders || isToday ? 'bold' : 'regular'}
+          color={isToday ? 'onAccent' : dueColor}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          numberOfLines={1}
+        >
+          {date.day}
+        </AppText>
+      </TextScaleContext>
       {hasReminders && <View style={[styles.dot, isToday && styles.todayDot]} />}
       {isSelected && <View style={styles.selectionRing} />}
     </View>
