@@ -1,4 +1,4 @@
-"""The SQLAlchemy set-up. Route handlers and tasks commit; query functions do not."""
+"""The SQLAlchemy set-up. Route handlers and tasks commit `db.session`; query functions do not."""
 
 from collections.abc import Mapping, Sequence
 from datetime import datetime
@@ -82,10 +82,12 @@ def init_database(app: Flask, settings: Settings) -> None:
     app.cli.add_command(prepare_database)
 
 
-def fetch_rows(query: Executable, parameters: Mapping[str, object]) -> Sequence[Row[Any]]:
-    """Read committed rows outside `db.session`: one round trip, with no BEGIN or ROLLBACK."""
+def execute_autocommit(
+    statement: Executable, parameters: Mapping[str, object]
+) -> Sequence[Row[Any]]:
+    """Run `statement` outside `db.session`, as its own transaction and in one round trip."""
     with db.engines[AUTOCOMMIT_BIND].connect() as connection:
-        return connection.execute(query, parameters).all()
+        return connection.execute(statement, parameters).all()
 
 
 def parse_database_url(database_url: str) -> URL:

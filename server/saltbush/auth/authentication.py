@@ -8,7 +8,7 @@ from sqlalchemy import text
 
 from saltbush.auth.errors import AccountDeletedError, InvalidTokenError
 from saltbush.auth.tokens import decode_token
-from saltbush.database import fetch_rows
+from saltbush.database import execute_autocommit
 
 SELECT_SESSION = text("""
     SELECT sessions.id, users.id AS user_id, users.change_sequence
@@ -26,7 +26,7 @@ class CurrentSession(NamedTuple):
 
 
 def authenticate_token(token: str) -> CurrentSession:
-    rows = fetch_rows(SELECT_SESSION, decode_token(token)._asdict())
+    rows = execute_autocommit(SELECT_SESSION, decode_token(token)._asdict())
     if not rows:
         raise AccountDeletedError
     session_id, user_id, change_sequence = rows[0]

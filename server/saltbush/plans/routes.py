@@ -3,7 +3,6 @@ from flask_openapi3.types import ResponseDict
 
 from saltbush.auth.authentication import get_current_session
 from saltbush.blueprints import create_authenticated_blueprint
-from saltbush.database import db
 from saltbush.events import Event, publish_event
 from saltbush.plans import service
 from saltbush.plans.records import serialize_changes, serialize_record
@@ -35,7 +34,6 @@ def put_plan(path: PlanPath, body: PutPlanRequest) -> Response:
     """Create, replace or restore a plan, unless its version is higher than `baseVersion`."""
     session = get_current_session()
     plan = service.put_plan(session, path.id, body)
-    db.session.commit()
     publish_event(Event.PLANS_CHANGED, session.user_id)
     return create_json_response(serialize_record(plan))
 
@@ -45,6 +43,5 @@ def delete_plan(path: PlanPath, query: DeletePlanQuery) -> Response:
     """Mark a plan deleted, unless its version is higher than `baseVersion`."""
     session = get_current_session()
     plan = service.delete_plan(session, path.id, query)
-    db.session.commit()
     publish_event(Event.PLANS_CHANGED, session.user_id)
     return create_json_response(serialize_record(plan))

@@ -1,4 +1,4 @@
-"""Each thread has its own PostgreSQL connection."""
+"""Each thread has its own PostgreSQL connection. A held lock forces the interleaving."""
 
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
@@ -7,14 +7,11 @@ from uuid import uuid4
 
 import pytest
 
-from saltbush.auth.authentication import authenticate_token
 from saltbush.database import db
-from saltbush.plans.schemas import PutPlanRequest
-from saltbush.plans.service import put_plan
 from tests.support.concurrency import run_concurrently
-from tests.support.factories import build_plan, build_write
 from tests.support.network import wait_until
 
+LOCK_USERS = "SELECT 1 FROM users FOR UPDATE"
 COUNT_BLOCKED_CONNECTIONS = """
     SELECT count(*) FROM pg_stat_activity
     WHERE datname = current_database() AND wait_event_type = 'Lock'
@@ -22,53 +19,62 @@ COUNT_BLOCKED_CONNECTIONS = """
 
 
 @pytest.fixture
-def start_blocked(execute_sql):
-    """Start a request on another connection, and return once it is waiting for a lock."""
-    with ThreadPoolExecutor(1) as executor:
+def block_requests(app, execute_sql):
+    """Hold the locks of `statement` until the block ends, with `requests` waiting in order.
 
-        def start(request):
-            future = executor.submit(request)
-            wait_until(lambda: execute_sql(COUNT_BLOCKED_CONNECTIONS) == [(1,)])
-            return future
+    Yields a list, which holds their responses after the block.
+    """
 
-        yield start
+    @contextmanager
+    def block(statement, *requests):
+        futures, responses = [], []
+        with ThreadPoolExecutor(len(requests)) as executor:
+            with app.app_context():
+                engine = db.engine
+            with engine.begin() as connection:
+                connection.execute(db.text(statement))
+                for request in requests:
+                    futures.append(executor.submit(request))
+                    wait_until(lambda: execute_sql(COUNT_BLOCKED_CONNECTIONS) == [(len(futures),)])
+                yield responses
+        responses.extend(future.result() for future in futures)
+
+    return block
 
 
-@contextmanager
-def hold_uncommitted_write(app, resident, plan_id, base_version):
-    request = PutPlanRequest.model_validate(build_write(base_version, plan=build_plan()))
-    with app.app_context():
-        put_plan(authenticate_token(resident.token), plan_id, request)
-        yield
-        db.session.commit()
+@pytest.fixture
+def race(block_requests):
+    """Let every request pass its checks before any of them saves. Returns the sorted statuses."""
 
+    def run(*requests):
+        with block_requests(LOCK_USERS, *requests) as responses:
+            pass
+        return sorted(response.status_code for response in responses)
 
-def test_write_that_waits_behind_another_on_the_same_version_gets_409(app, resident, start_blocked):
-    plan_id = resident.create_plan()
-    with hold_uncommitted_write(app, resident, plan_id, 1):
-        second = start_blocked(lambda: resident.put_plan(plan_id, 1))
-    assert (second.result().status_code, second.result().json["currentRecord"]["version"]) == (
-        409,
-        2,
-    )
+    return run
 
 
 @pytest.mark.parametrize("base_version", [0, 1], ids=["create", "edit"])
-def test_concurrent_writes_to_one_version_give_exactly_one_409(sign_in, base_version):
+def test_concurrent_writes_to_one_version_give_exactly_one_409(sign_in, race, base_version):
     devices = [sign_in(), sign_in()]
     plan_id = devices[0].create_plan() if base_version else uuid4()
-    responses = run_concurrently([partial(d.put_plan, plan_id, base_version) for d in devices])
-    assert sorted(response.status_code for response in responses) == [200, 409]
+    assert race(*(partial(d.put_plan, plan_id, base_version) for d in devices)) == [200, 409]
 
 
-def test_cursor_does_not_skip_a_write_that_commits_late(app, sign_in, start_blocked):
-    phone, laptop, slow_id, fast_id = sign_in(), sign_in(), uuid4(), uuid4()
-    with hold_uncommitted_write(app, phone, slow_id, 0):
-        fast_write = start_blocked(lambda: laptop.put_plan(fast_id))
-        [page_during_writes] = run_concurrently([phone.pull])
-    fast_write.result()
-    records = phone.pull(page_during_writes["cursor"])["records"]
-    assert [record["id"] for record in records] == [str(slow_id), str(fast_id)]
+def test_concurrent_edit_and_delete_give_exactly_one_409(resident, race):
+    plan_id = resident.create_plan()
+    writes = [partial(write, plan_id, 1) for write in (resident.put_plan, resident.delete_plan)]
+    assert race(*writes) == [200, 409]
+
+
+def test_concurrent_writes_to_different_plans_both_succeed(resident, race):
+    assert race(*(partial(resident.put_plan, uuid4()) for _ in range(2))) == [200, 200]
+
+
+def test_two_creates_that_both_saw_room_store_only_the_20th_plan(resident, race):
+    for _ in range(19):
+        resident.create_plan()
+    assert race(*(partial(resident.put_plan, uuid4()) for _ in range(2))) == [200, 422]
 
 
 def test_parallel_creates_stop_at_20_plans(resident):
@@ -77,11 +83,16 @@ def test_parallel_creates_stop_at_20_plans(resident):
     assert len(resident.pull()["records"]) == 20
 
 
-def test_write_that_waits_behind_account_deletion_gets_account_deleted(
-    app, resident, start_blocked
-):
-    with app.app_context():
-        db.session.execute(db.text("DELETE FROM users"))
-        write = start_blocked(lambda: resident.put_plan(uuid4()))
-        db.session.commit()
-    assert write.result().json["code"] == "account_deleted"
+def test_cursor_does_not_skip_a_write_that_commits_late(resident, block_requests):
+    slow_id, fast_id = resident.create_plan(), str(uuid4())
+    writes = partial(resident.put_plan, slow_id, 1), partial(resident.put_plan, fast_id)
+    with block_requests("SELECT 1 FROM plans FOR UPDATE", *writes):
+        cursor_during_writes = resident.pull()["cursor"]
+    records = resident.pull(cursor_during_writes)["records"]
+    assert [record["id"] for record in records] == [slow_id, fast_id]
+
+
+def test_write_that_waits_behind_account_deletion_gets_account_deleted(resident, block_requests):
+    with block_requests("DELETE FROM users", partial(resident.put_plan, uuid4())) as responses:
+        pass
+    assert responses[0].json["code"] == "account_deleted"
