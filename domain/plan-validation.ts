@@ -18,13 +18,18 @@ type TextSchema = StringSchema<string | null | undefined>;
 
 const MAX_LENGTH_TEST = 'maxLength';
 
+/** Returns how many code points of `text` lie beyond `maxLength`. */
+export function countExcessLength(text: string, maxLength: number): number {
+  return Math.max(0, countCodePoints(sanitiseText(text)) - maxLength);
+}
+
 /** yup's `max` counts UTF-16 units, while the server counts code points. */
 function createTextSchema(maxLength: number): TextSchema {
   return string()
     .nullable()
     .test(MAX_LENGTH_TEST, (text, { createError }) => {
-      const excessCount = countCodePoints(sanitiseText(text ?? '')) - maxLength;
-      if (excessCount <= 0) return true;
+      const excessCount = countExcessLength(text ?? '', maxLength);
+      if (excessCount === 0) return true;
       const excess = formatCount(excessCount, 'character');
       return createError({ message: `This is ${excess} too long. The limit is ${maxLength}.` });
     });

@@ -211,6 +211,14 @@ test('stepping through without answering leaves no plan behind', async ({ page }
   await expect(page.getByText('No plans yet')).toBeVisible();
 });
 
+test('editing the contacts opens the triggers step at that section', async ({ page }) => {
+  const plans = [{ id: WIZARD_PLAN_ID, plan: createReadyPlan() }];
+  await openApp(page, { path: `/plans/${WIZARD_PLAN_ID}`, plans });
+  await clickButton(page, 'Edit: Contacts');
+
+  await expect(getField(page, 'Name of contact 1')).toBeInViewport();
+});
+
 test('Next moves the focus to the field that blocks it', async ({ page }) => {
   await openWizard(page, createReadyPlan(), 6);
   await getField(page, 'Phone of contact 1').fill('ask Nan');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   createDefendPlan,
@@ -29,6 +29,15 @@ describe('name step', () => {
     expect(
       await screen.findByRole('heading', { name: 'Where is the property?' }),
     ).toBeOnTheScreen();
+  });
+
+  it('lets Next pass straight after an over-long name is shortened', async () => {
+    await renderApp({ path: '/wizard' });
+    fireEvent.changeText(screen.getByLabelText('Plan name'), 'a'.repeat(61));
+    await screen.findByText(/1 character too long/);
+    fireEvent.changeText(screen.getByLabelText('Plan name'), 'Home');
+    fireEvent.press(screen.getByRole('button', { name: 'Next' }));
+    expect(await screen.findByText('Step 2 of 7')).toBeOnTheScreen();
   });
 
   it('blocks Next on an over-long name and keeps the text', async () => {
@@ -158,10 +167,17 @@ describe('triggers step', () => {
     });
   });
 
+  it('drops a new kit item that is left blank', async () => {
+    await renderWizard(createReadyPlan(), 6);
+    await pressControl('button', 'Add an item');
+    await pressControl('button', 'Done');
+    expect(screen.queryByLabelText('Kit item')).toBeNull();
+  });
+
   it('reports an invalid phone number on Next, not while it is typed', async () => {
     await renderWizard(createReadyPlan(), 6);
     fireEvent.changeText(screen.getByLabelText('Phone of contact 1'), '04');
-    await screen.findByDisplayValue('04');
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
     expect(screen.queryByText(/Enter one phone number/)).toBeNull();
     await pressControl('button', 'Next');
     expect(await screen.findByText(/Enter one phone number/)).toBeOnTheScreen();

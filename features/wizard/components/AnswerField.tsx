@@ -1,10 +1,10 @@
-import { useField, useFormikContext } from 'formik';
+import { getIn, useFormikContext } from 'formik';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
 import { TextField, type TextFieldProps } from '@/shared/components/TextField';
 
-import { useSetAnswer } from '../hooks/useDraft';
+import { useAnswer, useSetAnswer } from '../hooks/useDraft';
 
 interface AnswerFieldProps extends Omit<TextFieldProps, 'value' | 'error' | 'ref' | 'onBlur'> {
   /** The Formik path of the text, such as `destinations[0].name`. */
@@ -14,20 +14,25 @@ interface AnswerFieldProps extends Omit<TextFieldProps, 'value' | 'error' | 'ref
 }
 
 /** A text field bound to one answer. It has no `maxLength`, which would cut pasted text silently. */
-export function AnswerField(props: AnswerFieldProps): ReactElement {
-  const [{ value }, { error, touched }, { setTouched }] = useField<string | null>(props.path);
-  const { submitCount } = useFormikContext();
+export function AnswerField({
+  path,
+  isErrorDeferred,
+  ...fieldProps
+}: AnswerFieldProps): ReactElement {
+  const value = useAnswer((answers) => getIn(answers, path) as string | null | undefined);
+  const { errors, touched, setFieldTouched, submitCount, isSubmitting } = useFormikContext();
+  const error = getIn(errors, path) as string | undefined;
+  const isErrorHidden = isErrorDeferred && !getIn(touched, path);
   const setAnswer = useSetAnswer();
   const inputRef = useRef<TextInput>(null);
-  const { path, isErrorDeferred, ...fieldProps } = props;
 
   // Focus scrolls to the field that blocks Next, which may be off screen.
   const focusIfInvalid = useEffectEvent(() => {
     if (error) inputRef.current?.focus();
   });
   useEffect(() => {
-    if (submitCount > 0) focusIfInvalid();
-  }, [submitCount]);
+    if (submitCount > 0 && !isSubmitting) focusIfInvalid();
+  }, [submitCount, isSubmitting]);
 
   return (
     <TextField
@@ -35,8 +40,8 @@ export function AnswerField(props: AnswerFieldProps): ReactElement {
       {...fieldProps}
       ref={inputRef}
       value={value ?? ''}
-      error={isErrorDeferred && !touched ? undefined : error}
-      onBlur={() => void setTouched(true)}
+      error={isErrorHidden ? undefined : error}
+      onBlur={() => void setFieldTouched(path)}
     />
   );
 }

@@ -18,15 +18,15 @@ export function ExitGuard(): ReactElement | null {
   const overlongStep = useDraft((state) => state.overlongStep);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
+  function exit(action: NavigationAction): void {
+    setBlockedAction(null);
+    navigation.dispatch(action);
+  }
+
   async function saveAndExit(action: NavigationAction): Promise<void> {
     await save();
     if (hasUnsavedInput(store.getState())) setBlockedAction(action);
     else exit(action);
-  }
-
-  function exit(action: NavigationAction): void {
-    setBlockedAction(null);
-    navigation.dispatch(action);
   }
 
   usePreventRemove(useDraft(hasUnsavedInput), ({ data }) => void saveAndExit(data.action));

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Icon, type IconName } from '@/shared/components/Icon';
 import { SPACING } from '@/shared/constants/layout';
+import { useIsLargeText } from '@/shared/hooks/useTextStyle';
 
 interface IconListProps {
   icon: IconName;
@@ -12,11 +13,14 @@ interface IconListProps {
 
 /** A list of short lines, each led by `icon` as its bullet. */
 export function IconList({ icon, items }: IconListProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.list}>
       {items.map((item) => (
         <View key={item} style={styles.item}>
-          <Icon name={icon} size={18} color="textSecondary" />
+          <View style={isLargeText && styles.largeTextBullet}>
+            <Icon name={icon} size={18} color="textSecondary" />
+          </View>
           <AppText variant="caption" style={styles.text}>
             {item}
           </AppText>
@@ -29,5 +33,6 @@ export function IconList({ icon, items }: IconListProps): ReactElement {
 const styles = StyleSheet.create({
   list: { gap: SPACING.sm },
   item: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  largeTextBullet: { paddingTop: SPACING.sm },
   text: { flex: 1 },
 });

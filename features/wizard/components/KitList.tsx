@@ -1,10 +1,11 @@
-import { getIn, useFormikContext } from 'formik';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { addKitItems } from '@/domain/answer-edits';
 import { getMissingKitItems } from '@/domain/emergency-kit';
+import { TEXT_LIMITS } from '@/domain/plan-answers';
 import { describeKit } from '@/domain/plan-summary';
+import { countExcessLength } from '@/domain/plan-validation';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { RowGroup } from '@/shared/components/Card';
@@ -90,9 +91,9 @@ function KitRow({ index, isEditing, onEdit }: KitRowProps): ReactElement {
   const setAnswer = useSetAnswer();
   const item = useAnswer(({ trigger }) => trigger.kitItems[index]);
   const path = `trigger.kitItems[${index}]`;
-  const hasError = Boolean(getIn(useFormikContext().errors, path));
 
-  if (isEditing || hasError || !item?.label.trim()) {
+  // The editor stays open on a label that cannot be stored as it is.
+  if (isEditing || !item?.label.trim() || countExcessLength(item.label, TEXT_LIMITS.kitLabel) > 0) {
     return <KitItemEditor index={index} isEditing={isEditing} onEdit={onEdit} />;
   }
   return (
@@ -121,11 +122,14 @@ function KitItemEditor({ index, isEditing, onEdit }: KitRowProps): ReactElement 
     maxCount: MAX_COUNT,
     message: 'Item removed',
   });
+  const isBlank = useAnswer(({ trigger }) => !trigger.kitItems[index]?.label.trim());
 
   function removeItem(): void {
     onEdit(null);
     removeRow(index);
   }
+
+  const finishEditing = isBlank ? removeItem : () => onEdit(null);
 
   return (
     <View style={styles.editor}>
@@ -135,11 +139,11 @@ function KitItemEditor({ index, isEditing, onEdit }: KitRowProps): ReactElement 
         autoFocus={isEditing}
         returnKeyType="done"
         onFocus={() => onEdit(index)}
-        onSubmitEditing={() => onEdit(null)}
+        onSubmitEditing={finishEditing}
       />
       <View style={styles.editorButtons}>
         <Button label="Remove" variant="danger" size="small" onPress={removeItem} />
-        <Button label="Done" variant="tonal" size="small" onPress={() => onEdit(null)} />
+        <Button label="Done" variant="tonal" size="small" onPress={finishEditing} />
       </View>
     </View>
   );

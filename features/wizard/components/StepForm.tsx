@@ -1,4 +1,4 @@
-import { FormikProvider, useFormik } from 'formik';
+import { FormikProvider, useFormik, validateYupSchema, yupToFormErrors } from 'formik';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
@@ -14,6 +14,9 @@ interface StepFormProps {
   step: WizardStep;
   children: ReactNode;
 }
+
+/** Every Formik update re-renders every field, so it waits for a pause in typing. */
+const VALIDATION_DEBOUNCE_MS = 200;
 
 /**
  * The open step's form: Formik validates it, tracks touched fields and submits it on Next.
@@ -32,20 +35,30 @@ export function StepForm({ step, children }: StepFormProps): ReactElement {
 
   const form = useFormik({
     initialValues: store.getState().answers,
-    validationSchema: STEP_SCHEMAS[step],
+    // Reads the draft, because Next can be pressed before the debounce has updated Formik.
+    validate: () =>
+      validateYupSchema(store.getState().answers, STEP_SCHEMAS[step]).then(
+        () => ({}),
+        yupToFormErrors,
+      ),
     validateOnMount: true,
     validateOnBlur: false,
     onSubmit: openNextStep,
   });
   const { setValues } = form;
 
-  useEffect(
-    () =>
-      store.subscribe((state, previous) => {
-        if (state.answers !== previous.answers) void setValues(state.answers);
-      }),
-    [store, setValues],
-  );
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = store.subscribe(({ answers }, previous) => {
+      if (answers === previous.answers) return;
+      clearTimeout(timer);
+      timer = setTimeout(() => void setValues(answers), VALIDATION_DEBOUNCE_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [store, setValues]);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${describeStep(step)}: ${STEP_OUTLINE[step].name}`);

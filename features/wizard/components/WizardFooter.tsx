@@ -23,27 +23,38 @@ const SAVE_ERROR_MESSAGES = {
 };
 
 export function WizardFooter({ primaryAction }: { primaryAction?: PrimaryAction }): ReactElement {
-  const { save } = useDraftActions();
-  const saveError = useDraft((state) => state.saveError);
   return (
     <>
-      {saveError && (
-        <View role="alert">
-          <Banner
-            tone="danger"
-            icon="alert-circle"
-            title="We couldn’t save"
-            message={SAVE_ERROR_MESSAGES[saveError]}
-            trailingIcon="refresh-cw"
-            onPress={() => void save()}
-          />
-        </View>
-      )}
+      <SaveErrorBanner />
       <View style={styles.buttons}>
         <BackButton />
         {primaryAction ? <Button {...primaryAction} style={styles.primary} /> : <NextButton />}
       </View>
     </>
+  );
+}
+
+function SaveErrorBanner(): ReactElement | null {
+  const isLargeText = useIsLargeText();
+  const { save } = useDraftActions();
+  const saveError = useDraft((state) => state.saveError);
+  if (saveError === null) return null;
+
+  // In large text the full banner would leave no room for the step.
+  const isCompact = isLargeText && saveError === 'failed';
+  const text = isCompact
+    ? { message: 'Not saved. Tap to try again.' }
+    : { title: 'We couldn’t save', message: SAVE_ERROR_MESSAGES[saveError] };
+  return (
+    <View role="alert">
+      <Banner
+        {...text}
+        tone="danger"
+        icon="alert-circle"
+        trailingIcon="refresh-cw"
+        onPress={() => void save()}
+      />
+    </View>
   );
 }
 
