@@ -18,7 +18,6 @@ interface ActionFrameProps extends Pick<ComponentProps<typeof Screen>, 'scrollRe
   closeIcon: 'x' | 'arrow-left';
   onClose: () => void;
   isPractice: boolean;
-  /** Shown in the header, which a practice run uses for its own marker. */
   caption?: string;
   /** Adds "Too late to leave?" beside Call 000. */
   onOpenShelter?: () => void;
@@ -50,7 +49,7 @@ export function ActionFrame({
       variant="secondary"
       size="large"
       onPress={onOpenShelter}
-      style={!isLargeText && styles.footerButton}
+      style={!isLargeText && styles.shelterButton}
     />
   );
   const footer = (
@@ -62,7 +61,7 @@ export function ActionFrame({
         variant="emergency"
         size="large"
         onPress={() => callNumber(NOTICES.emergencyNumber)}
-        style={styles.footerButton}
+        style={styles.callButton}
       />
     </View>
   );
@@ -80,5 +79,6 @@ export function ActionFrame({
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', gap: SPACING.md },
-  footerButton: { flexGrow: 1, flexShrink: 1 },
+  shelterButton: { flexGrow: 1, flexShrink: 1 },
+  callButton: { flexGrow: 1 },
 });

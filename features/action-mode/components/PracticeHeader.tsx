@@ -6,6 +6,7 @@ import { AppText } from '@/shared/components/AppText';
 import { IconButton } from '@/shared/components/IconButton';
 import { PressableScale } from '@/shared/components/PressableScale';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '@/shared/constants/layout';
+import { useIsLargeText } from '@/shared/hooks/useTextStyle';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
 interface PracticeHeaderProps {
@@ -17,6 +18,7 @@ interface PracticeHeaderProps {
 export function PracticeHeader({ closeIcon, onClose }: PracticeHeaderProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
 
   // Both screens may be on the stack, and going back must not return to the practice run.
   function switchToRealMode(): void {
@@ -35,7 +37,7 @@ export function PracticeHeader({ closeIcon, onClose }: PracticeHeaderProps): Rea
           Practice run
         </AppText>
         <AppText variant="caption" weight="semibold" color="background" style={styles.link}>
-          Real fire? Tap here
+          {isLargeText ? 'Real fire?' : 'Real fire? Tap here'}
         </AppText>
       </PressableScale>
     </View>

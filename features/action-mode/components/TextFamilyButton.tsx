@@ -59,11 +59,7 @@ export function TextFamilyButton({
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={isPractice ? 'Send a practice text' : 'Text family'}
-        message={
-          isPractice
-            ? 'It will start with “Practice only”.'
-            : 'You can change the words before you send.'
-        }
+        message={isPractice ? 'It will start with “Practice only”.' : 'You can edit it first.'}
       >
         {buildFamilyTexts(plan, destination, isPractice).map((text) => (
           <Button

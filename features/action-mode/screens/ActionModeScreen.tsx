@@ -7,6 +7,7 @@ import { usePlan } from '@/services/plans';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { useGoBack } from '@/shared/hooks/useGoBack';
+import { useIsLargeText } from '@/shared/hooks/useTextStyle';
 import type { RootScreenProps } from '@/shared/types/navigation';
 import { showMessage } from '@/shared/utils/messages';
 
@@ -38,6 +39,8 @@ export function ActionModeScreen({
   }
 
   const caption = storedPlan && describePlanPlace(storedPlan.plan);
+  // The header has no room for the caption beside the practice marker, or in large text.
+  const isCaptionInBody = useIsLargeText() || isPractice;
   // Closing a practice run counts as finishing it, unless nothing was ticked.
   const hasPractised = isPractice && ticks.tickedTaskIds.length > 0;
 
@@ -46,19 +49,19 @@ export function ActionModeScreen({
       closeIcon="x"
       onClose={hasPractised ? finishPractice : goBack}
       isPractice={isPractice}
-      caption={caption}
+      caption={isCaptionInBody ? undefined : caption}
       onOpenShelter={openShelter}
       scrollRef={scrollRef}
     >
-      {isPractice && <AppText color="textSecondary">{caption}</AppText>}
       <PromptCard icon="chevron-right" onPress={openShelter}>
         <AppText variant="large">
           Fire close, or not sure the road is clear?{' '}
           <AppText variant="large" weight="bold">
-            Don’t drive.
+            Don’t&nbsp;drive.
           </AppText>
         </AppText>
       </PromptCard>
+      {isCaptionInBody && <AppText color="textSecondary">{caption}</AppText>}
       {storedPlan ? (
         <PlanGuidance
           storedPlan={storedPlan}

@@ -8,6 +8,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Landscape } from '@/shared/components/artwork/Landscape';
 import { SPACING } from '@/shared/constants/layout';
 import { REGIONS } from '@/shared/generated/reference';
+import { useIsLargeText } from '@/shared/hooks/useTextStyle';
 
 /** The height of the picture below the title, which holds the house and the hills. */
 const SCENERY_HEIGHT = 112;
@@ -16,10 +17,13 @@ const MIN_TOP_PADDING = 36;
 export function HomeHero(): ReactElement {
   const { region } = useSettings();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.hero, { paddingTop: Math.max(insets.top + SPACING.sm, MIN_TOP_PADDING) }]}>
       <Landscape style={StyleSheet.absoluteFill} />
-      <AppText variant="label">{joinParts(['Saltbush', region && REGIONS[region].name])}</AppText>
+      <AppText variant="label">
+        {joinParts(['Saltbush', !isLargeText && region && REGIONS[region].name])}
+      </AppText>
       <AppText variant="display" headingLevel={1}>
         Your plans
       </AppText>
