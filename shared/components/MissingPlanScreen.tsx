@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { LIMITS } from '../generated/reference';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
+import { LIMITS } from '../generated/reference';
 
 /** Replaces a screen whose `planId` names no live plan of the current account. */
 export function MissingPlanScreen(): ReactElement {

@@ -10,9 +10,9 @@ import { SectionHeader } from '@/shared/components/SectionHeader';
 import { Sheet } from '@/shared/components/Sheet';
 import { SPACING } from '@/shared/constants/layout';
 
-import type { SendForm } from '../hooks/useSendForm';
 import { PlanDocumentPreview } from './PlanDocumentPreview';
 import { SendFormField } from './SendFormField';
+import type { SendForm } from '../hooks/useSendForm';
 
 /** Shows the sender and the opening of the email, in the words of the server's template. */
 export function EmailPreview({ plan, form }: { plan: Plan; form: SendForm }): ReactElement {

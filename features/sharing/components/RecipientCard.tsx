@@ -6,8 +6,8 @@ import { Card } from '@/shared/components/Card';
 import { IconButton } from '@/shared/components/IconButton';
 import { SPACING } from '@/shared/constants/layout';
 
-import type { SendForm } from '../hooks/useSendForm';
 import { SendFormField } from './SendFormField';
+import type { SendForm } from '../hooks/useSendForm';
 
 interface RecipientCardProps {
   form: SendForm;
