@@ -1,4 +1,4 @@
-export type ArticleLink = { kind: 'web'; url: string } | { kind: 'phone'; phone: string };
+type ArticleLink = { kind: 'web'; url: string } | { kind: 'phone'; phone: string };
 
 /** Null for any address that an article may not open, such as `javascript:` or another app's. */
 export function parseArticleLink(address: string): ArticleLink | null {

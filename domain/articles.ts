@@ -4,7 +4,7 @@ import { LABELS } from '@/shared/generated/reference';
 export type Article = components['schemas']['Article'];
 export type ArticleTopic = Article['topic'];
 
-export interface TopicGroup {
+interface TopicGroup {
   topic: ArticleTopic;
   articles: Article[];
 }

@@ -1,6 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-export interface Device {
+interface Device {
   token: string;
   platform: 'ios' | 'android';
 }

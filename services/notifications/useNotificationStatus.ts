@@ -6,7 +6,7 @@ import type { PushGateway } from '@/shared/types/push-gateway';
 import { showErrorMessage } from '@/shared/utils/messages';
 
 /** `blocked`: only the system settings can turn notifications on. */
-export type NotificationStatus = 'on' | 'off' | 'blocked';
+type NotificationStatus = 'on' | 'off' | 'blocked';
 
 const PERMISSION_QUERY_KEY = ['notificationPermission'];
 
