@@ -84,7 +84,7 @@ def init_database(app: Flask, settings: Settings) -> None:
 
 def execute_autocommit(
     statement: Executable, parameters: Mapping[str, object]
-) -> Sequence[Row[Any]]:
+) -> Sequence[Row[*tuple[Any, ...]]]:
     """Run `statement` outside `db.session`, as its own transaction and in one round trip."""
     with db.engines[AUTOCOMMIT_BIND].connect() as connection:
         return connection.execute(statement, parameters).all()
