@@ -3,17 +3,16 @@
 import socket
 import subprocess
 import sys
-from contextlib import suppress
 from uuid import uuid4
 
 import pytest
-from redis import Redis, RedisError
 
 from saltbush.family_sends.tasks import requeue_stale_sends
 from saltbush.task_queue import get_celery
 from tests.support.family_sends import NAN, SAM
 from tests.support.http_client import send_request
 from tests.support.network import find_free_port, wait_until
+from tests.support.private_services import create_redis
 from tests.support.processes import (
     SERVER_DIRECTORY,
     ApiProcess,
@@ -36,12 +35,7 @@ def private_settings(settings, redis_port):
 
 @pytest.fixture
 def redis(redis_port):
-    def is_answering():
-        with suppress(RedisError), Redis("127.0.0.1", redis_port) as client:
-            return client.ping()
-
-    command = ["redis-server", "--bind", "127.0.0.1", "--port", str(redis_port), "--save", ""]
-    with ServiceProcess(command, is_answering) as process:
+    with create_redis(str(redis_port)) as process:
         yield process
 
 
