@@ -162,9 +162,11 @@ it('shows an edit from another phone in the open step', async () => {
   );
 
   await act(async () => {
+    sync.start();
     await sync.syncNow();
     await planCommands.editPlan(PLAN_ID, (plan) => ({ ...plan, name: 'From the other phone' }));
     await sync.syncNow();
+    sync.stop();
   });
 
   expect(await screen.findByDisplayValue('From the other phone')).toBeOnTheScreen();
