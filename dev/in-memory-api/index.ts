@@ -16,7 +16,7 @@ import { createEmptyState, type Account, type ApiState, type Content } from './s
 import { authenticateToken } from './tokens';
 
 export type { Switches } from './adapter';
-export type { ApiState, OutboxEmail } from './state';
+export type { ApiState } from './state';
 
 /** One device's connection to the API. */
 export interface InMemoryClient {

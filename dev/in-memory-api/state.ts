@@ -40,7 +40,7 @@ export interface SignInAttempts {
   failureTimes: number[];
 }
 
-export type OutboxEmail =
+type OutboxEmail =
   { kind: 'signInCode'; to: string; code: string } | { kind: 'plan'; to: string; plan: Plan };
 
 /** Plain JSON, so that a caller can store it and resume from it. */

@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { jwtDecode } from 'jwt-decode';
 
-import { createEmailAddress } from '../support/inbox';
 import { buildError, describeContract } from './fixtures';
+import { createEmailAddress } from '../support/inbox';
 
 const INVALID_CODE = buildError(401, 'invalid_code');
 const INVALID_TOKEN = buildError(401, 'invalid_token');

@@ -4,8 +4,8 @@ import { expect, test } from '@playwright/test';
 
 import { createReadyPlan } from '@/dev/sample-plans';
 
-import { createEmailAddress } from '../support/inbox';
 import { buildError, deletePlan, describeContract, putPlan } from './fixtures';
+import { createEmailAddress } from '../support/inbox';
 
 const NOT_FOUND = buildError(404, 'not_found');
 const VALIDATION_FAILED = buildError(422, 'validation_failed');

@@ -45,8 +45,8 @@ test('account when signed in', async ({ page, captureScreen }) => {
   await openSignedIn(page, '/account');
   await page.getByText('All plans synced').waitFor();
   await pressButton(page, /Add your name/);
-  await page.getByRole('textbox', { name: 'Name' }).fill('Margaret O’Brien');
   await captureScreen('account-name');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Margaret O’Brien');
   await pressButton(page, 'Save');
   await captureScreen('account-signed-in', FULL_HEIGHT);
   await pressButton(page, /Sign out other devices/);
@@ -54,7 +54,8 @@ test('account when signed in', async ({ page, captureScreen }) => {
 });
 
 test('account offline', async ({ page, captureScreen }) => {
-  await openSignedIn(page, `/plans/${SOURCE_ID}`);
+  await openSignedIn(page, `/plans/${SOURCE_ID}`, { plans: PLANS.slice(0, 1) });
+  await page.getByText('Synced').filter({ visible: true }).last().waitFor();
   await setOffline(page, true);
   await pressButton(page, 'More actions');
   await pressButton(page, /Duplicate/);
@@ -101,7 +102,7 @@ test('sign-in and guest upload', async ({ page, captureScreen }) => {
   );
   await captureScreen('guest-upload-offer');
   await pressButton(page, 'Not now');
-  await page.getByText('Home on a workday').click();
+  await pressButton(page, /^100% Home on a workday/);
   await captureScreen('plan-on-this-phone-only');
 });
 
@@ -139,7 +140,7 @@ test('account deleted on another device', async ({ page, captureScreen }) => {
 });
 
 test('conflict', async ({ page, captureScreen }) => {
-  const loser = createReadyPlan({ contacts: [] });
+  const loser = createReadyPlan({ contacts: [], updatedAt: '2027-01-07T22:40:00.000Z' });
   loser.trigger.leaveWhen = 'The fire danger is High or worse, and it’s windy.';
   loser.trigger.kitItems.push({ label: 'Spare glasses', packed: false });
   const copy = { id: COPY_ID, plan: createConflictCopy(loser, SOURCE_ID) };

@@ -4,17 +4,21 @@ import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Screen } from '@/shared/components/Screen';
 import { useGoBack } from '@/shared/hooks/useGoBack';
+import { formatCount } from '@/shared/utils/text';
 
-export function AccountDeleted({ hasLocalCopies }: { hasLocalCopies: boolean }): ReactElement {
+import { useGuestPlans } from '../hooks/useGuestPlans';
+
+export function AccountDeleted(): ReactElement {
   const goBack = useGoBack();
+  const planCount = useGuestPlans().length;
   return (
     <Screen footer={<Button label="Done" onPress={goBack} />}>
       <EmptyState
         icon="check"
         title="Your account is deleted"
         message={
-          hasLocalCopies
-            ? 'Your plans are still on this device, and work without an account.'
+          planCount > 0
+            ? `You still have ${formatCount(planCount, 'plan')} on this device. Saltbush works without an account.`
             : 'You can still use Saltbush without an account.'
         }
       />

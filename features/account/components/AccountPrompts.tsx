@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useAccountSettingsSync } from '@/services/account-settings';
 import { useKeepCopiesOffer, useSession } from '@/services/session';
 
-import { useIsDeletingAccount } from '../hooks/useDeleteAccount';
 import { GuestUploadSheet } from './GuestUploadSheet';
 import { KeepCopiesSheet } from './KeepCopiesSheet';
+import { useIsDeletingAccount } from '../hooks/useDeleteAccount';
 
 /** The questions that a change of account raises, one at a time. `App` mounts it once. */
 export function AccountPrompts(): ReactElement | null {

@@ -6,6 +6,7 @@ import { getSignInCodeError, parseSignInCode } from '@/domain/sign-in-code';
 import { useSessionCommands } from '@/services/session';
 import { useSettings } from '@/services/settings';
 import { AppText } from '@/shared/components/AppText';
+import { Mark } from '@/shared/components/artwork/Mark';
 import { Button } from '@/shared/components/Button';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenHeader } from '@/shared/components/ScreenHeader';
@@ -50,7 +51,7 @@ export function CodeStage({ email, onChangeEmail }: CodeStageProps): ReactElemen
 
   return (
     <Screen
-      header={<ScreenHeader onBack={onChangeEmail} />}
+      header={<ScreenHeader onBack={onChangeEmail} trailing={<Mark />} />}
       footer={
         <Button label="Sign in" isBusy={verification.isPending} onPress={() => submitCode(code)} />
       }

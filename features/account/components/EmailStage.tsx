@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { getEmailError, parseEmailInput } from '@/domain/email';
 import { useSessionCommands } from '@/services/session';
+import { Mark } from '@/shared/components/artwork/Mark';
 import { Button } from '@/shared/components/Button';
 import { RowGroup } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
@@ -39,7 +40,7 @@ export function EmailStage({ initialEmail, onContinue }: EmailStageProps): React
 
   return (
     <Screen
-      header={<ScreenHeader />}
+      header={<ScreenHeader trailing={<Mark />} />}
       footer={
         <Button
           label="Email me a code"

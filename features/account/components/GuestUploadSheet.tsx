@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { formatCount } from '@/shared/utils/text';
 
-import { useGuestPlans, useSaveToAccount } from '../hooks/useGuestPlans';
 import { PlanNameList } from './PlanNameList';
+import { useGuestPlans, useSaveToAccount } from '../hooks/useGuestPlans';
 
 /** Offers to upload the guest plans. It is open whenever there are any. */
 export function GuestUploadSheet({ onClose }: { onClose: () => void }): ReactElement {

@@ -5,9 +5,9 @@ import { RowGroup } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
 import { formatCount } from '@/shared/utils/text';
 
-import { useGuestPlans, useSaveToAccount } from '../hooks/useGuestPlans';
 import { NameRow } from './NameRow';
 import { SyncStatusRow } from './SyncStatusRow';
+import { useGuestPlans, useSaveToAccount } from '../hooks/useGuestPlans';
 
 export function ProfileGroup({ user }: { user: User }): ReactElement {
   const isSignedIn = useSession().status === 'signedIn';

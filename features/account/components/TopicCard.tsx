@@ -14,7 +14,7 @@ export interface Topic {
   paragraphs: string[];
 }
 
-/** A titled passage of an information page. */
+/** A titled passage. `children` is its button, if it has one. */
 export function TopicCard({
   icon,
   title,
@@ -23,7 +23,7 @@ export function TopicCard({
 }: Topic & { children?: ReactNode }): ReactElement {
   const isLargeText = useIsLargeText();
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.header}>
         {!isLargeText && <IconTile icon={icon} />}
         <AppText variant="heading" headingLevel={2} style={styles.title}>
@@ -41,6 +41,7 @@ export function TopicCard({
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { useSession } from '@/services/session';
+import { Mark } from '@/shared/components/artwork/Mark';
 import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { RowGroup } from '@/shared/components/Card';
@@ -30,10 +31,10 @@ export function DeleteAccountScreen(): ReactElement {
     deletion.mutate({ keepLocalCopies }, { onSettled: () => setIsSheetOpen(false) });
   }
 
-  if (deletion.isSuccess) return <AccountDeleted hasLocalCopies={keepLocalCopies} />;
+  if (deletion.isSuccess) return <AccountDeleted />;
   return (
     <Screen
-      header={<ScreenHeader />}
+      header={<ScreenHeader trailing={<Mark />} />}
       footer={
         isSignedIn ? (
           <Button label="Delete account" variant="danger" onPress={() => setIsSheetOpen(true)} />

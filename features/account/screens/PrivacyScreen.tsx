@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { Mark } from '@/shared/components/artwork/Mark';
 import { Button } from '@/shared/components/Button';
 import { Screen } from '@/shared/components/Screen';
 import { ScreenHeader } from '@/shared/components/ScreenHeader';
@@ -56,7 +57,7 @@ const TOPICS: Topic[] = [
 export function PrivacyScreen(): ReactElement {
   const navigation = useNavigation();
   return (
-    <Screen header={<ScreenHeader />}>
+    <Screen header={<ScreenHeader trailing={<Mark />} />}>
       <ScreenTitle
         title="Privacy"
         description="Your plan is yours. Saltbush has no ads, doesn’t track you and never sells your details."
