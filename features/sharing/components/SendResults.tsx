@@ -108,6 +108,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  name: { flexShrink: 1, minWidth: 0 },
+  name: { flexShrink: 1 },
   retry: { alignSelf: 'flex-start', marginTop: SPACING.sm },
 });
