@@ -3,6 +3,36 @@ const LIGHT_BACKGROUND = '#F9F7F2';
 const DARK_BACKGROUND = '#111514';
 const APPLICATION_ID = 'au.saltbush.app';
 
+/** The reasons that React Native and the Expo modules give for Apple's required-reason APIs. */
+const ACCESSED_APIS = {
+  DiskSpace: ['E174.1', '85F4.1'],
+  FileTimestamp: ['C617.1', '0A2A.1', '3B52.1'],
+  SystemBootTime: ['35F9.1'],
+  UserDefaults: ['CA92.1'],
+};
+
+/** What an account stores on the server. Plans can hold health notes and other people's numbers. */
+const ACCOUNT_DATA_TYPES = [
+  'CoarseLocation',
+  'Contacts',
+  'DeviceID',
+  'EmailAddress',
+  'Health',
+  'Name',
+  'OtherUserContent',
+  'PhysicalAddress',
+  'UserID',
+];
+
+function declareCollectedData(type, { isLinkedToUser }) {
+  return {
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+    NSPrivacyCollectedDataTypeLinked: isLinkedToUser,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  };
+}
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Saltbush',
@@ -18,6 +48,17 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_APIS).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+      NSPrivacyCollectedDataTypes: [
+        ...ACCOUNT_DATA_TYPES.map((type) => declareCollectedData(type, { isLinkedToUser: true })),
+        declareCollectedData('CrashData', { isLinkedToUser: false }),
+      ],
+    },
   },
   android: {
     package: APPLICATION_ID,

@@ -35,9 +35,11 @@ const importZones = [
 ].flatMap((zone) => [zone.target].flat().map((target) => ({ ...zone, target })));
 
 module.exports = defineConfig([
-  { ignores: ['**/dist', '**/.expo', 'android', 'ios', 'server', 'shared/generated'] },
+  { ignores: ['**/dist', '**/.expo', 'android', 'ios', 'server', 'shared/generated', 'test-results'] },
   expoConfig,
   {
+    // dev/ and web/ have their own package.json but use the root's packages.
+    settings: { 'import/external-module-folders': ['node_modules', `${__dirname}/node_modules`] },
     rules: {
       'import/order': [
         'error',

@@ -7,6 +7,9 @@ body,
 body {
   overflow: hidden;
 }
+textarea {
+  field-sizing: content;
+}
 #root,
 .preview,
 .phone {

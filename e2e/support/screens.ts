@@ -7,8 +7,19 @@ const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const SAFE_AREA_INSETS = { top: 47, bottom: 24 };
 const MAX_SCREENSHOT_HEIGHT = 6_000;
 
-/** Longer than any transition in the app. Screenshots have no event to wait for. */
-const SETTLE_TIME_MS = 400;
+const SETTLE_INTERVAL_MS = 250;
+const MAX_SETTLE_ATTEMPTS = 20;
+
+/** Waits until two screenshots in a row are equal, or gives up on a spinner that never stops. */
+async function waitUntilSettled(page: Page): Promise<void> {
+  let previousImage = await page.screenshot();
+  for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt += 1) {
+    await page.waitForTimeout(SETTLE_INTERVAL_MS);
+    const image = await page.screenshot();
+    if (image.equals(previousImage)) return;
+    previousImage = image;
+  }
+}
 
 export async function expectNoAxeViolations(page: Page): Promise<void> {
   const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();
@@ -62,14 +73,14 @@ export const test = base.extend<ScreenFixtures & ScreenOptions>({
   async captureScreen({ page }, provide, { project }) {
     await provide(async (name, { isFullHeight = false } = {}) => {
       const viewport = page.viewportSize()!;
-      await page.waitForTimeout(SETTLE_TIME_MS);
+      await waitUntilSettled(page);
       if (isFullHeight) {
         const height = viewport.height + (await getHiddenHeight(page));
         await page.setViewportSize({
           ...viewport,
           height: Math.min(height, MAX_SCREENSHOT_HEIGHT),
         });
-        await page.waitForTimeout(SETTLE_TIME_MS);
+        await waitUntilSettled(page);
       }
       const variant = project.name.replace('screens-', '');
       await page.screenshot({ path: `screenshots/${variant}/${name}.png`, caret: 'hide' });

@@ -18,6 +18,9 @@
       #root {
         display: flex;
       }
+      textarea {
+        field-sizing: content;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #111514;
