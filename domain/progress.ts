@@ -7,7 +7,7 @@ import { getNamedDestinations, type Plan, type WizardStep } from './plan';
 export const STEP_SECTIONS = ['destinations', 'transport', 'shelter', 'kit', 'contacts'] as const;
 export type StepSection = (typeof STEP_SECTIONS)[number];
 
-export interface MissingRequirement {
+interface MissingRequirement {
   step: WizardStep;
   section?: StepSection;
   message: string;

@@ -48,7 +48,7 @@ export interface DraftActions {
 type Draft = DraftState & { actions: DraftActions };
 export type DraftStore = StoreApi<Draft>;
 
-export interface DraftOptions extends DefaultsContext {
+interface DraftOptions extends DefaultsContext {
   planId: string | null;
   plan: Plan;
   step: WizardStep;

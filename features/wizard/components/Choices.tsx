@@ -14,7 +14,7 @@ export interface Choice<Value> {
   icon?: IconName;
 }
 
-export interface ChoicesProps<Value> {
+interface ChoicesProps<Value> {
   label: string;
   choices: Choice<Value>[];
   value: Value | null;

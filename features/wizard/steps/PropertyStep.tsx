@@ -29,7 +29,7 @@ export function PropertyStep(): ReactElement {
   return (
     <StepFrame
       title={isTravelling ? 'Where will you stay?' : 'Where is the property?'}
-      description="The town is enough. It links your plan to the right official site."
+      description="Start with the town. A street address is optional."
     >
       <PlaceSearchField />
       <QuestionSection title="State or territory">

@@ -50,7 +50,7 @@ function RequiredSections({ onLayout }: SectionsProps): ReactElement {
   return (
     <>
       {decision === 'StayAndDefend' && (
-        <Banner tone="caution" icon="shield" message={NOTICES.defendCautions.join('\n')} />
+        <Banner tone="caution" icon="shield" message={NOTICES.defendCautions.join('\n\n')} />
       )}
       <QuestionSection
         title="When will you leave?"
