@@ -59,7 +59,7 @@ def list_paths(value):
     """Return the key path of `value` itself and of its fields. One item stands for a list."""
     if not isinstance(value, dict | list):
         return [()]
-    keys = value if isinstance(value, dict) else [0]
+    keys = value if isinstance(value, dict) else range(len(value))[:1]
     return [(), *((key, *path) for key in keys for path in list_paths(value[key]))]
 
 
