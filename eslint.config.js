@@ -38,14 +38,13 @@ module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'android', 'ios', 'server', 'shared/generated', 'test-results'] },
   expoConfig,
   {
-    // dev/ and web/ have their own package.json but use the root's packages.
-    settings: { 'import/external-module-folders': ['node_modules', `${__dirname}/node_modules`] },
     rules: {
       'import/order': [
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
           pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: [],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 import { TONES, type Tone } from '../constants/colors';
 import { RADII, SPACING } from '../constants/layout';
 import { LABELS } from '../generated/reference';
 import { useTheme } from '../hooks/useTheme';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 
 interface BadgeProps {
   label: string;

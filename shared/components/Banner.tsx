@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { PressableScale } from './PressableScale';
 import { TONES, type Tone } from '../constants/colors';
 import { RADII, SPACING } from '../constants/layout';
 import { useIsLargeText } from '../hooks/useTextStyle';
 import { useTheme } from '../hooks/useTheme';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { PressableScale } from './PressableScale';
 
 interface BannerProps {
   title?: string;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { ColorName } from '../constants/colors';
-import { MIN_TARGET_SIZE, RADII, SPACING } from '../constants/layout';
-import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
+import type { ColorName } from '../constants/colors';
+import { MIN_TARGET_SIZE, RADII, SPACING } from '../constants/layout';
+import { useTheme } from '../hooks/useTheme';
 
 interface ButtonColors {
   content: ColorName;

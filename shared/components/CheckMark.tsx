@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Icon } from './Icon';
 import { RADII } from '../constants/layout';
 import { createThemedStyles } from '../hooks/useTheme';
-import { Icon } from './Icon';
 
 /** The circle of a checkbox or radio button. The pressable around it carries the role. */
 export function CheckMark({ isChecked }: { isChecked: boolean }): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { MIN_TARGET_SIZE, RADII, SPACING } from '../constants/layout';
-import { createThemedStyles } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressableFade } from './PressableFade';
+import { MIN_TARGET_SIZE, RADII, SPACING } from '../constants/layout';
+import { createThemedStyles } from '../hooks/useTheme';
 
 interface ChipProps {
   label: string;

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/layout';
 import { AppText } from './AppText';
+import { SPACING } from '../constants/layout';
 import { SignpostVignette } from './artwork/SignpostVignette';
 import type { IconName } from './Icon';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { MIN_TARGET_SIZE, RADII } from '../constants/layout';
-import { createThemedStyles } from '../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
+import { MIN_TARGET_SIZE, RADII } from '../constants/layout';
+import { createThemedStyles } from '../hooks/useTheme';
 
 interface IconButtonProps {
   icon: IconName;

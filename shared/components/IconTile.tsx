@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon, type IconName } from './Icon';
 import { TONES, type Tone } from '../constants/colors';
 import { RADII } from '../constants/layout';
 import { useTheme } from '../hooks/useTheme';
-import { Icon, type IconName } from './Icon';
 
 interface IconTileProps {
   icon: IconName;

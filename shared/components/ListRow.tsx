@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
 
-import type { ColorName, Tone } from '../constants/colors';
-import { SPACING } from '../constants/layout';
-import { useIsLargeText } from '../hooks/useTextStyle';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { PressableFade } from './PressableFade';
+import type { ColorName, Tone } from '../constants/colors';
+import { SPACING } from '../constants/layout';
+import { useIsLargeText } from '../hooks/useTextStyle';
 
 export interface ListRowProps extends Pick<
   PressableProps,

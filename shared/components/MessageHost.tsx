@@ -4,13 +4,13 @@ import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { PressableFade } from './PressableFade';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '../constants/layout';
 import { useIsLargeText } from '../hooks/useTextStyle';
 import { createThemedStyles } from '../hooks/useTheme';
 import type { AppMessage } from '../utils/messages';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { PressableFade } from './PressableFade';
 
 /** Clears the tab bar or a screen's footer, so that a message never covers the primary action. */
 const BOTTOM_OFFSET = 88;

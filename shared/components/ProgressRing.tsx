@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
+import { useTheme } from '../hooks/useTheme';
 
 const SIZE = 48;
 const STROKE_WIDTH = 4;

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/layout';
-import { useGoBack } from '../hooks/useGoBack';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SPACING } from '../constants/layout';
+import { useGoBack } from '../hooks/useGoBack';
 
 interface ScreenHeaderProps {
   icon?: 'arrow-left' | 'x';

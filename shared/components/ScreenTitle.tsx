@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../constants/layout';
 import { AppText } from './AppText';
+import { SPACING } from '../constants/layout';
 
 interface ScreenTitleProps {
   title: string;

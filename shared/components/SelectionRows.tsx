@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { CheckMark } from './CheckMark';
+import { ListRow, type ListRowProps } from './ListRow';
 import { RADII } from '../constants/layout';
 import { useHaptics } from '../hooks/useHaptics';
 import { createThemedStyles } from '../hooks/useTheme';
-import { CheckMark } from './CheckMark';
-import { ListRow, type ListRowProps } from './ListRow';
 
 interface SelectionRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'disabled'> {
   isChecked: boolean;

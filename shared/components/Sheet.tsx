@@ -4,12 +4,12 @@ import { BackHandler, Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SPACING } from '../constants/layout';
-import { ColorSchemeContext, createThemedStyles, useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { SheetBackdrop, SheetHandle } from './SheetChrome';
 import { useRegisterOpenSheet } from './SheetHost';
+import { RADII, SPACING } from '../constants/layout';
+import { ColorSchemeContext, createThemedStyles, useTheme } from '../hooks/useTheme';
 
 export interface SheetProps {
   isOpen: boolean;

@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 import { RADII, SPACING } from '../constants/layout';
 import { useTextStyle } from '../hooks/useTextStyle';
 import { createThemedStyles, useTheme } from '../hooks/useTheme';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;

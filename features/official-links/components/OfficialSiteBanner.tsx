@@ -5,8 +5,8 @@ import { useSettings } from '@/services/settings';
 import { Banner } from '@/shared/components/Banner';
 import { STATES } from '@/shared/generated/reference';
 
-import { useLinks } from '../hooks/useLinks';
 import { RegionSheet } from './RegionSheet';
+import { useLinks } from '../hooks/useLinks';
 
 interface OfficialSiteBannerProps {
   /** A plan's state. Without it the link follows the user's region, and asks if there is none. */

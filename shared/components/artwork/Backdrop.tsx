@@ -1,9 +1,9 @@
 import { useId, type ReactElement } from 'react';
 import { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { useTheme } from '../../hooks/useTheme';
 import { GumTree, joinEllipses } from './GumTree';
 import { useArtworkColors } from './useArtworkColors';
+import { useTheme } from '../../hooks/useTheme';
 
 const CLOUDS =
   'M218.5 62H226a6 6 0 0 1 6-6h14a6 6 0 0 1 6 6h9.5a4.5 4.5 0 0 1 0 9h-43a4.5 4.5 0 0 1 0-9Z' +

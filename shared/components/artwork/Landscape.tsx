@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { ColorName } from '../../constants/colors';
-import { useTheme } from '../../hooks/useTheme';
 import { Backdrop } from './Backdrop';
 import { joinEllipses } from './GumTree';
 import { HomeScene, LeavingScene, OfflineScene } from './scenes';
 import { useArtworkColors } from './useArtworkColors';
+import type { ColorName } from '../../constants/colors';
+import { useTheme } from '../../hooks/useTheme';
 
 const SCENES = { home: HomeScene, leaving: LeavingScene, offline: OfflineScene };
 
