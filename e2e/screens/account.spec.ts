@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createDefendPlan, createLargestPlan, createReadyPlan } from '@/dev/sample-plans';
 import { createConflictCopy } from '@/domain/sync/conflict-copy';
 
-import { openApp, setOffline, type OpenAppOptions } from '../support/app';
+import { openApp, openWebAccount, setOffline, type OpenAppOptions } from '../support/app';
 import { test } from '../support/screens';
 
 const EMAIL = 'margaret.obrien@example.com';
@@ -113,10 +113,12 @@ test('account deletion', async ({ page, captureScreen }) => {
   await pressButton(page, 'Delete account');
   await captureScreen('delete-account-confirmation');
   await pressButton(page, 'Delete my account');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await captureScreen('delete-account-failed');
   await setOffline(page, false);
   await pressButton(page, 'Delete account');
   await pressButton(page, 'Delete my account');
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   await captureScreen('delete-account-done');
 });
 
@@ -162,4 +164,12 @@ test('refused plan', async ({ page, captureScreen }) => {
   await openSignedIn(page, `/plans/${SOURCE_ID}`, { plans });
   await page.getByText('Not saved to your account').waitFor();
   await captureScreen('plan-refused');
+});
+
+test('web account on a desktop', async ({ page, captureScreen }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openWebAccount(page, { path: '/account' });
+  await captureScreen('web-account-desktop');
+  await pressButton(page, 'Sign in or sign up');
+  await captureScreen('web-sign-in-desktop');
 });

@@ -12,7 +12,7 @@ export function AccountDeleted(): ReactElement {
   const goBack = useGoBack();
   const planCount = useGuestPlans().length;
   return (
-    <Screen footer={<Button label="Done" onPress={goBack} />}>
+    <Screen>
       <EmptyState
         icon="check"
         title="Your account is deleted"
@@ -21,7 +21,9 @@ export function AccountDeleted(): ReactElement {
             ? `You still have ${formatCount(planCount, 'plan')} on this device. Saltbush works without an account.`
             : 'You can still use Saltbush without an account.'
         }
-      />
+      >
+        <Button label="Done" onPress={goBack} />
+      </EmptyState>
     </Screen>
   );
 }

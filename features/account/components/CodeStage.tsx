@@ -6,18 +6,13 @@ import { getSignInCodeError, parseSignInCode } from '@/domain/sign-in-code';
 import { useSessionCommands } from '@/services/session';
 import { useSettings } from '@/services/settings';
 import { AppText } from '@/shared/components/AppText';
-import { Mark } from '@/shared/components/artwork/Mark';
 import { Button } from '@/shared/components/Button';
-import { Screen } from '@/shared/components/Screen';
-import { ScreenHeader } from '@/shared/components/ScreenHeader';
-import { ScreenTitle } from '@/shared/components/ScreenTitle';
-import { TextField } from '@/shared/components/TextField';
 import { LIMITS } from '@/shared/generated/reference';
 import { useTextStyle } from '@/shared/hooks/useTextStyle';
 
 import { describeError } from '../error-messages';
-import { OfflineBanner } from './OfflineBanner';
 import { ResendCodeButton } from './ResendCodeButton';
+import { SignInStage } from './SignInStage';
 
 interface CodeStageProps {
   email: string;
@@ -50,32 +45,30 @@ export function CodeStage({ email, onChangeEmail }: CodeStageProps): ReactElemen
   }
 
   return (
-    <Screen
-      header={<ScreenHeader onBack={onChangeEmail} trailing={<Mark />} />}
-      footer={
-        <Button label="Sign in" isBusy={verification.isPending} onPress={() => submitCode(code)} />
-      }
+    <SignInStage
+      title="Check your email"
+      description={`Enter the code we sent to ${email}.`}
+      // No maxLength: it would cut a pasted code that has spaces.
+      field={{
+        label: `${LIMITS.length.signInCode}-digit code`,
+        value: code,
+        error,
+        onChangeText: handleChangeText,
+        autoComplete: 'one-time-code',
+        inputMode: 'numeric',
+        style: [styles.code, { fontFamily, fontSize }],
+      }}
+      submitLabel="Sign in"
+      isBusy={verification.isPending}
+      onSubmit={() => submitCode(code)}
+      onBack={onChangeEmail}
     >
-      <ScreenTitle title="Check your email" description={`Enter the code we sent to ${email}.`} />
-      <OfflineBanner message="Connect to finish signing in." />
-      {/* No maxLength: it would cut a pasted code that has spaces. */}
-      <TextField
-        label={`${LIMITS.length.signInCode}-digit code`}
-        value={code}
-        error={error}
-        onChangeText={handleChangeText}
-        onSubmitEditing={() => submitCode(code)}
-        autoFocus
-        autoComplete="one-time-code"
-        inputMode="numeric"
-        style={[styles.code, { fontFamily, fontSize }]}
-      />
       <AppText variant="caption" color="textSecondary">
         The code lasts 10 minutes. If you can’t see it, check your junk mail.
       </AppText>
       <ResendCodeButton email={email} onSent={() => handleChangeText('')} />
       <Button label="Use a different email" variant="text" onPress={onChangeEmail} />
-    </Screen>
+    </SignInStage>
   );
 }
 

@@ -4,17 +4,11 @@ import { useState, type ReactElement } from 'react';
 
 import { getEmailError, parseEmailInput } from '@/domain/email';
 import { useSessionCommands } from '@/services/session';
-import { Mark } from '@/shared/components/artwork/Mark';
-import { Button } from '@/shared/components/Button';
 import { RowGroup } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
-import { Screen } from '@/shared/components/Screen';
-import { ScreenHeader } from '@/shared/components/ScreenHeader';
-import { ScreenTitle } from '@/shared/components/ScreenTitle';
-import { TextField } from '@/shared/components/TextField';
 
 import { describeError } from '../error-messages';
-import { OfflineBanner } from './OfflineBanner';
+import { SignInStage } from './SignInStage';
 
 interface EmailStageProps {
   initialEmail: string;
@@ -38,39 +32,31 @@ export function EmailStage({ initialEmail, onContinue }: EmailStageProps): React
     if (mailbox && !codeRequest.isPending) onValidEmail(mailbox.address);
   }
 
+  function handleChangeText(nextText: string): void {
+    setText(nextText);
+    setError(undefined);
+  }
+
   return (
-    <Screen
-      header={<ScreenHeader trailing={<Mark />} />}
-      footer={
-        <Button
-          label="Email me a code"
-          isBusy={codeRequest.isPending}
-          onPress={() => submitEmail(codeRequest.mutate)}
-        />
-      }
+    <SignInStage
+      title="Sign in or sign up"
+      description="We’ll email you a code, so there’s no password to remember."
+      field={{
+        label: 'Email address',
+        icon: 'mail',
+        value: text,
+        error,
+        onChangeText: handleChangeText,
+        autoCapitalize: 'none',
+        autoComplete: 'email',
+        autoCorrect: false,
+        enterKeyHint: 'send',
+        inputMode: 'email',
+      }}
+      submitLabel="Email me a code"
+      isBusy={codeRequest.isPending}
+      onSubmit={() => submitEmail(codeRequest.mutate)}
     >
-      <ScreenTitle
-        title="Sign in or sign up"
-        description="We’ll email you a code, so there’s no password to remember."
-      />
-      <OfflineBanner message="Connect to get a code. Your plans work without one." />
-      <TextField
-        label="Email address"
-        icon="mail"
-        value={text}
-        error={error}
-        onChangeText={(nextText) => {
-          setText(nextText);
-          setError(undefined);
-        }}
-        onSubmitEditing={() => submitEmail(codeRequest.mutate)}
-        autoFocus
-        autoCapitalize="none"
-        autoComplete="email"
-        autoCorrect={false}
-        enterKeyHint="send"
-        inputMode="email"
-      />
       <RowGroup>
         {/* The system may close the app while the user is away reading the email. */}
         <ListRow
@@ -84,6 +70,6 @@ export function EmailStage({ initialEmail, onContinue }: EmailStageProps): React
           onPress={() => navigation.navigate('Privacy')}
         />
       </RowGroup>
-    </Screen>
+    </SignInStage>
   );
 }

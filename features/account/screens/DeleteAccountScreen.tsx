@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 
 import { useSession } from '@/services/session';
 import { Mark } from '@/shared/components/artwork/Mark';
-import { Banner } from '@/shared/components/Banner';
 import { Button } from '@/shared/components/Button';
 import { RowGroup } from '@/shared/components/Card';
 import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
@@ -15,7 +14,6 @@ import { SwitchRow } from '@/shared/components/SelectionRows';
 import { AccountDeleted } from '../components/AccountDeleted';
 import { DeletionSummary } from '../components/DeletionSummary';
 import { OfflineBanner } from '../components/OfflineBanner';
-import { describeError } from '../error-messages';
 import { useDeleteAccount } from '../hooks/useDeleteAccount';
 
 /** Also the web account's public deletion page, so it must make sense to a signed-out visitor. */
@@ -52,15 +50,6 @@ export function DeleteAccountScreen(): ReactElement {
         }
       />
       <OfflineBanner message="Connect to delete your account." />
-      {deletion.error && (
-        <Banner
-          role="alert"
-          tone="danger"
-          icon="alert-circle"
-          title="We couldn’t finish deleting"
-          message={describeError(deletion.error)}
-        />
-      )}
       {isSignedIn && (
         <RowGroup>
           <SwitchRow
