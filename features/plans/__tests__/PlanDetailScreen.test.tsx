@@ -59,6 +59,20 @@ describe('reading', () => {
     expect(screen.getByText('Nan’s place, Preston')).toBeOnTheScreen();
   });
 
+  test('a conflict copy asks for a comparison, not also for a review', async () => {
+    const conflictSourcePlanId = '22222222-2222-4222-8222-222222222222';
+    await renderPlan(
+      createReadyPlan({
+        status: 'NeedsReview',
+        reviewReasons: ['ConflictCopy'],
+        conflictSourcePlanId,
+      }),
+    );
+
+    expect(screen.getByText('Changed on two devices')).toBeOnTheScreen();
+    expect(screen.queryByText('Review this plan')).not.toBeOnTheScreen();
+  });
+
   test('a draft continues at the step where it was left', async () => {
     await renderPlan(createDraftPlan());
 

@@ -66,7 +66,10 @@ function PlanDetail({ storedPlan }: { storedPlan: StoredPlan }): ReactElement {
     <Screen header={<ScreenHeader trailing={menu} />} footer={primaryAction}>
       <PlanHeading storedPlan={storedPlan} />
       <PlanSyncNotice storedPlan={storedPlan} />
-      <PlanStatusNotice plan={plan} onEditStep={editStep} />
+      {/* The sync notice already says what a conflict copy needs. */}
+      {storedPlan.syncState !== 'Conflict' && (
+        <PlanStatusNotice plan={plan} onEditStep={editStep} />
+      )}
       <ShareActions storedPlan={storedPlan} />
       <FamilyCopyNotice storedPlan={storedPlan} />
       <PlanSections
