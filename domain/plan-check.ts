@@ -2,7 +2,7 @@ import { getEffectiveDecision } from './eligibility';
 import { isValidPhone } from './phone';
 import { getNamedDestinations, type Plan, type WizardStep } from './plan';
 import type { StepSection } from './progress';
-import { classifyTrigger, type TriggerTiming } from './trigger-check';
+import { classifyTrigger, isCatastrophicOnly, type TriggerTiming } from './trigger-check';
 
 export interface PlanAdvice {
   id: string;
@@ -47,6 +47,14 @@ const RULES: PlanCheckRule[] = [
     title: 'Check that your trigger is early enough',
     detail: 'A fire danger rating tells you the day before, while there’s still time.',
     appliesTo: (plan) => hasTriggerTiming(plan, 'vague'),
+  },
+  {
+    id: 'catastrophicOnlyTrigger',
+    step: 6,
+    severity: 'risk',
+    title: 'Leave on Extreme days too',
+    detail: 'Your trigger only covers Catastrophic days.',
+    appliesTo: (plan) => !isDefending(plan) && isCatastrophicOnly(plan.trigger.leaveWhen ?? ''),
   },
   {
     id: 'lastResortDestination',

@@ -39,6 +39,11 @@ function isLateClause(clause: string): boolean {
   return patterns.some((pattern) => pattern.test(affirmedText));
 }
 
+/** True when `leaveWhen` names Catastrophic and no lower threshold. */
+export function isCatastrophicOnly(leaveWhen: string): boolean {
+  return /\bcatastrophic\b/i.test(leaveWhen) && !/\b(extreme|high|fire ban|tfb)\b/i.test(leaveWhen);
+}
+
 /**
  * Classifies `leaveWhen` by English keywords, so the result is advice and never blocks a plan.
  * Late phrasings are open-ended and sound ones are few, so `early` requires positive evidence.

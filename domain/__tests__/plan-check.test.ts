@@ -29,6 +29,7 @@ describe('checkPlan', () => {
   it.each([
     ['lateTrigger', 6, createPlanWithTrigger({ leaveWhen: 'When we see smoke' })],
     ['vagueTrigger', 6, createPlanWithTrigger({ leaveWhen: 'When we have to' })],
+    ['catastrophicOnlyTrigger', 6, createPlanWithTrigger(defendPlan.trigger)],
     ['missingTransport', 6, createPlanWithTrigger({ transportPlan: null })],
     ['missingBackupShelter', 6, createPlanWithTrigger({ backupShelter: null })],
     ['singleDestination', 6, createPlanWithDestination({ name: ' ' })],
