@@ -12,7 +12,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, { keepLocalCo
     mutationKey: MUTATION_KEY,
     mutationFn: useSessionCommands().deleteAccount,
     // An earlier attempt's error must not linger over the result.
-    onMutate: () => hideMessage(),
+    onSuccess: () => hideMessage(),
     onError: showError,
   });
 }
