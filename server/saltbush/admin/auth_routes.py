@@ -10,6 +10,8 @@ from flask_wtf import FlaskForm
 from saltbush.admin import authentication
 from saltbush.admin.forms.base import get_form_status
 from saltbush.admin.forms.sign_in import CodeForm, EmailForm
+from saltbush.auth.models import CodePurpose
+from saltbush.auth.sign_in import send_sign_in_code
 from saltbush.database import db
 from saltbush.errors import ApiError
 from saltbush.rate_limits import limit_sign_in_by_ip
@@ -19,15 +21,15 @@ blueprint = Blueprint("auth", __name__)
 
 @blueprint.route("/sign-in", methods=["GET", "POST"])
 def request_code() -> ResponseReturnValue:
+    """Email any address, so that neither the response nor its timing identifies an editor."""
     form = EmailForm(email=session.get("pending_email"))
     if form.validate_on_submit():
         try:
             with limit_sign_in_by_ip:
-                authentication.send_editor_code(form.email.data or "")
+                send_sign_in_code(form.email.data or "", CodePurpose.EDITOR)
         except ApiError as error:
             form.email.errors = [error.message]
         else:
-            db.session.commit()
             session["pending_email"] = form.email.data
             return redirect(url_for(".verify_code"))
     return render_template("admin/sign_in.html", form=form), get_form_status(form)

@@ -3,7 +3,7 @@
 from http import HTTPStatus
 from typing import Any, NoReturn
 
-from flask import Blueprint, Response, abort, redirect, render_template, request, url_for
+from flask import Blueprint, Response, abort, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 from flask_wtf.csrf import generate_csrf
 from sqlalchemy.exc import OperationalError
@@ -14,9 +14,6 @@ from saltbush.admin.content_kinds import CONTENT_KINDS
 from saltbush.admin.markdown import render_markdown
 from saltbush.content.region_time import convert_to_region_time
 from saltbush.reference import LABELS, NOTICES, REGIONS
-
-# Above the API's limit, so that an over-long article gets a field error and keeps its text.
-MAX_FORM_BYTES = 2 * 1024 * 1024
 
 SECURITY_HEADERS = {
     "Content-Security-Policy": (
@@ -67,11 +64,6 @@ def show_home() -> ResponseReturnValue:
 def reject_unknown_path(_unknown_path: str) -> NoReturn:
     """Without a matching route, the API's JSON 404 would answer."""
     abort(HTTPStatus.NOT_FOUND)
-
-
-@blueprint.before_request
-def set_form_size_limit() -> None:
-    request.max_content_length = request.max_form_memory_size = MAX_FORM_BYTES
 
 
 @blueprint.after_request

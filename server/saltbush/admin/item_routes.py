@@ -18,9 +18,17 @@ from saltbush.database import db
 from saltbush.events import Event, publish_event
 
 PAGE_SIZE = 25
+# Above the API's limit, so that an over-long article gets a field error and keeps its text.
+MAX_FORM_BYTES = 2 * 1024 * 1024
 
 blueprint = Blueprint("items", __name__, url_prefix=f"/<any({','.join(CONTENT_KINDS)}):kind>")
 blueprint.before_request(require_editor)
+
+
+@blueprint.before_request
+def raise_form_size_limit() -> None:
+    """Registered after `require_editor`, so that only an editor can submit a large body."""
+    request.max_content_length = request.max_form_memory_size = MAX_FORM_BYTES
 
 
 @blueprint.url_value_preprocessor

@@ -12,6 +12,8 @@ class EmailForm(FlaskForm):
     )
 
     def validate_email(self, field: EmailField) -> None:
+        if field.errors:
+            return
         try:
             field.data = normalize_email(field.data or "")
         except ValueError as error:

@@ -6,7 +6,7 @@
 {% block content %}
   <div class="stack stack-tight">
     <h1>Check your email</h1>
-    <p>If <strong>{{ email }}</strong> belongs to an editor, we’ve sent it a code.</p>
+    <p>We’ve sent a code to <strong>{{ email }}</strong>.</p>
   </div>
   {{ expired_notice(form) }}
   <form class="stack" method="post" novalidate>

@@ -13,7 +13,7 @@
   </a>
   {# The stale CSRF token is posted again, so the editor reviews the form before anything is saved. #}
   <form class="stack" method="post">
-    {% for name, value in request.form.items(multi=true) %}
+    {% for name, value in fields %}
       <input type="hidden" name="{{ name }}" value="{{ value }}">
     {% endfor %}
     <button class="button">Continue</button>
