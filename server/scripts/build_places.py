@@ -17,7 +17,7 @@ OUTPUT_PATH = SERVER_DIRECTORY / "saltbush/places/places.csv"
 
 # Rows with a blank type are kept, because they include real towns.
 MAIL_ONLY_TYPES = {"LVR", "Post Office Boxes"}
-MAIL_CENTRE_SUFFIXES = (" DC", " BC", " MC")
+MAIL_CENTRE_SUFFIXES = (" DC", " BC", " MC", " PO", " GPO", " DELIVERY", " DELIVERY CENTRE")
 
 SourceRow = dict[str, Any]
 
@@ -29,7 +29,7 @@ def is_locality(row: SourceRow) -> bool:
 def format_name(locality: str) -> str:
     name = locality.replace("’", "'").title()
     name = re.sub(r"\bMc[a-z]", lambda match: f"Mc{match[0][-1].upper()}", name)
-    name = re.sub(r"\b(Gpo|Hmas|Po|Raaf)\b", lambda match: match[0].upper(), name)
+    name = re.sub(r"\b(Hmas|Raaf)\b", lambda match: match[0].upper(), name)
     # Only O' and D' are followed by a capital: O'Connor, but K'gari.
     name = re.sub(r"(?<!\b[OD])'[A-Z]", lambda match: match[0].lower(), name)
     return re.sub(r"(?<=[ -])(Of|On|The)(?=[ -])", lambda match: match[0].lower(), name)

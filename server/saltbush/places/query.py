@@ -10,6 +10,14 @@ STATE_SPELLINGS = [
     for state, details in STATES.items()
     for spelling in (state.value, details.name)
 ]
+# No place has one of these words in its name, so a query is read with the full word.
+ABBREVIATIONS = {"nth": "north", "sth": "south", "ck": "creek"}
+# The full stops inside "N.S.W." and "W.A.".
+INITIALISM_DOT_PATTERN = re.compile(r"(?<=\b[a-z])\.(?=[a-z]\b)", re.IGNORECASE)
+# The country at the end of a pasted address, unless it is part of a state's name.
+COUNTRY_PATTERN = re.compile(r"(?<!south)(?<!western) australia$")
+# A whole postcode anywhere, or the start of one at the end. "No 4 Branch" is a place's name.
+POSTCODE_PATTERN = re.compile(r"\b\d{4}\b|\b\d+$")
 
 
 class Interpretation(NamedTuple):
@@ -29,8 +37,7 @@ def interpret_query(text: str) -> list[Interpretation]:
 
     "Mount Victoria" is a town, while "Kinglake Victoria" is a town and a state.
     """
-    words = split_words(text)
-    postcode_prefix = words.pop() if words and words[-1].isdigit() else ""
+    words, postcode_prefix = _split_query(text)
     interpretations = [Interpretation("".join(words), frozenset(), postcode_prefix)]
     for name_length in range(len(words)):
         ending = " ".join(words[name_length:])
@@ -39,3 +46,11 @@ def interpret_query(text: str) -> list[Interpretation]:
             name_key = "".join(words[:name_length])
             interpretations.append(Interpretation(name_key, frozenset(states), postcode_prefix))
     return interpretations
+
+
+def _split_query(text: str) -> tuple[list[str], str]:
+    """Return the words of the town and state, and the postcode wherever it was typed."""
+    words = split_words(INITIALISM_DOT_PATTERN.sub("", text))
+    line = COUNTRY_PATTERN.sub("", " ".join(ABBREVIATIONS.get(word, word) for word in words))
+    postcode = POSTCODE_PATTERN.search(line)
+    return POSTCODE_PATTERN.sub("", line).split(), postcode[0] if postcode else ""

@@ -14,7 +14,7 @@ from saltbush.places.query import Interpretation, interpret_query, split_words
 PLACES_PATH = Path(__file__).with_name("places.csv")
 MAX_RESULTS = 8
 MIN_PREFIX_LENGTH = 2
-SYNONYMS = {"mount": "mt", "mt": "mount", "saint": "st", "st": "saint"}
+SYNONYMS = {"mount": "mt", "mt": "mount", "saint": "st", "st": "saint", "port": "pt", "point": "pt"}
 LAST_CHARACTER = "\U0010ffff"
 
 
@@ -53,7 +53,7 @@ class PlaceIndex:
             return []
         start = bisect_left(self._entries, (prefix,))
         end = bisect_left(self._entries, (prefix + LAST_CHARACTER,))
-        # A place can match twice, once under each spelling of Mount or Saint.
+        # A place can match twice, once under each spelling in SYNONYMS.
         best = nsmallest(
             MAX_RESULTS * 2, self._entries[start:end], key=lambda entry: _rank_entry(entry, query)
         )

@@ -1,1 +1,0 @@
-from tests.support.content_fixtures import *  # noqa: F403
