@@ -1,6 +1,8 @@
 """Fixtures on real PostgreSQL, Redis and SMTP. Each run has its own database and Redis prefix."""
 
 import os
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
 from uuid import uuid4
 
 import pytest
@@ -15,9 +17,16 @@ from saltbush.config import Settings
 from saltbush.database import db
 from saltbush.events import socketio
 from tests.support.databases import create_temporary_database
-from tests.support.network import find_free_port
+from tests.support.network import find_free_port, wait_until
 from tests.support.resident import Resident
 from tests.support.smtp import Inbox
+
+pytest_plugins = ["tests.support.content_fixtures"]
+
+COUNT_BLOCKED_CONNECTIONS = """
+    SELECT count(*) FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'
+"""
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -101,6 +110,30 @@ def execute_sql(app):
             return result.all() if result.returns_rows else None
 
     return execute
+
+
+@pytest.fixture
+def block_requests(app, execute_sql):
+    """Hold the locks of `statement` until the block ends, with `requests` waiting in order.
+
+    Yields a list, which holds their responses after the block.
+    """
+
+    @contextmanager
+    def hold_locks(statement, *requests):
+        futures, responses = [], []
+        with ThreadPoolExecutor(len(requests)) as executor:
+            with app.app_context():
+                engine = db.engine
+            with engine.begin() as connection:
+                connection.execute(db.text(statement))
+                for request in requests:
+                    futures.append(executor.submit(request))
+                    wait_until(lambda: execute_sql(COUNT_BLOCKED_CONNECTIONS) == [(len(futures),)])
+                yield responses
+        responses.extend(future.result() for future in futures)
+
+    return hold_locks
 
 
 @pytest.fixture

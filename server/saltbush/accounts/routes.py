@@ -3,8 +3,6 @@ from flask import Response
 from saltbush.accounts import service
 from saltbush.accounts.schemas import DevicePath, RegisterDeviceRequest, UpdateAccountRequest, User
 from saltbush.auth.authentication import get_current_session
-from saltbush.auth.codes import delete_codes
-from saltbush.auth.models import CodePurpose
 from saltbush.blueprints import create_authenticated_blueprint
 from saltbush.database import db
 from saltbush.events import Event, publish_event
@@ -32,7 +30,7 @@ def update_account(body: UpdateAccountRequest) -> Response:
 def delete_account() -> Response:
     """Delete the account and everything stored for it."""
     user_id = get_current_session().user_id
-    delete_codes(service.delete_user(user_id), CodePurpose.RESIDENT)
+    service.delete_user(user_id)
     db.session.commit()
     # The user's other devices sync at once, and learn of the deletion from the 401.
     publish_event(Event.PLANS_CHANGED, user_id)

@@ -7,7 +7,9 @@ from sqlalchemy.dialects.postgresql import insert
 from saltbush.accounts.models import DeviceTokenRow, UserRow
 from saltbush.accounts.schemas import RegisterDeviceRequest, UpdateAccountRequest
 from saltbush.auth.authentication import CurrentSession
+from saltbush.auth.codes import delete_codes
 from saltbush.auth.errors import AccountDeletedError
+from saltbush.auth.models import CodePurpose
 from saltbush.auth.sessions import lock_session
 from saltbush.database import db
 from saltbush.reference import Region
@@ -44,11 +46,11 @@ def update_user(user_id: UUID, changes: UpdateAccountRequest) -> UserRow:
     return user
 
 
-def delete_user(user_id: UUID) -> str:
-    """Delete the user and, by cascade, all their rows. Returns their email."""
-    user = get_user(user_id, for_update=True)
-    db.session.delete(user)
-    return user.email
+def delete_user(user_id: UUID) -> None:
+    """Delete the user, their sign-in code and, by cascade, all their other rows."""
+    # Sign-in locks the code's row and then the user's. The opposite order would deadlock with it.
+    delete_codes(get_user(user_id).email, CodePurpose.RESIDENT)
+    db.session.execute(delete(UserRow).where(UserRow.id == user_id))
 
 
 def save_device_token(session: CurrentSession, device: RegisterDeviceRequest) -> None:

@@ -1,3 +1,4 @@
+from functools import partial
 from uuid import uuid4
 
 from saltbush.database import db
@@ -57,6 +58,19 @@ def test_deletion_leaves_other_users_whole(resident, sign_in):
 def test_deletion_prompts_the_other_devices_to_sync(resident, published_events):
     resident.client.delete("/account")
     assert published_events == [("plans.changed", resident.user["id"])]
+
+
+def test_deletion_and_a_concurrent_sign_in_do_not_deadlock(resident, client, inbox, block_requests):
+    email = resident.user["email"]
+    client.post("/auth/code", json={"email": email})
+    body = {"email": email, "code": inbox.get_latest_code(email)}
+    requests = [
+        partial(resident.client.delete, "/account"),
+        partial(client.post, "/auth/verify", json=body),
+    ]
+    with block_requests("SELECT 1 FROM users FOR UPDATE", *requests) as responses:
+        pass
+    assert [response.status_code for response in responses] == [204, 401]
 
 
 def test_same_email_becomes_a_new_account_after_deletion(sign_in):

@@ -1,45 +1,13 @@
 """Each thread has its own PostgreSQL connection. A held lock forces the interleaving."""
 
-from concurrent.futures import ThreadPoolExecutor
-from contextlib import contextmanager
 from functools import partial
 from uuid import uuid4
 
 import pytest
 
-from saltbush.database import db
 from tests.support.concurrency import run_concurrently
-from tests.support.network import wait_until
 
 LOCK_USERS = "SELECT 1 FROM users FOR UPDATE"
-COUNT_BLOCKED_CONNECTIONS = """
-    SELECT count(*) FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock'
-"""
-
-
-@pytest.fixture
-def block_requests(app, execute_sql):
-    """Hold the locks of `statement` until the block ends, with `requests` waiting in order.
-
-    Yields a list, which holds their responses after the block.
-    """
-
-    @contextmanager
-    def block(statement, *requests):
-        futures, responses = [], []
-        with ThreadPoolExecutor(len(requests)) as executor:
-            with app.app_context():
-                engine = db.engine
-            with engine.begin() as connection:
-                connection.execute(db.text(statement))
-                for request in requests:
-                    futures.append(executor.submit(request))
-                    wait_until(lambda: execute_sql(COUNT_BLOCKED_CONNECTIONS) == [(len(futures),)])
-                yield responses
-        responses.extend(future.result() for future in futures)
-
-    return block
 
 
 @pytest.fixture
