@@ -7,6 +7,9 @@ from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 SigningSecret = Annotated[SecretStr, Field(min_length=32)]
+BareAddress = Annotated[str, Field(pattern=r"^[^\s<>@]+@[^\s<>@]+$")]
+# Flask-Limiter parses the limit on each request, and applies none if it is malformed.
+RateLimit = Annotated[str, Field(pattern=r"^\d+/(second|minute|hour|day)$")]
 
 
 class Settings(BaseSettings):
@@ -28,11 +31,11 @@ class Settings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
     smtp_timeout_seconds: float = 10
-    mail_from: str
+    mail_from: BareAddress
 
     allowed_origins: Annotated[list[str], NoDecode] = []
     trusted_proxy_count: Annotated[int, Field(ge=0)] = 0
-    sign_in_ip_rate_limit: str = "60/hour"
+    sign_in_ip_rate_limit: RateLimit = "60/hour"
     secure_cookies: bool = True
 
     @field_validator("allowed_origins", mode="before")

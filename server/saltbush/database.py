@@ -22,6 +22,7 @@ from sqlalchemy import (
     Row,
     Text,
     create_engine,
+    exc,
     make_url,
     text,
 )
@@ -43,6 +44,8 @@ ENGINE_OPTIONS = {
     "json_deserializer": from_json,
 }
 AUTOCOMMIT_BIND = "autocommit"
+# A refused or dropped connection, or no free connection within `pool_timeout`.
+DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
 
 class Base(DeclarativeBase):

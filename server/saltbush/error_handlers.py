@@ -6,9 +6,9 @@ from http import HTTPStatus
 from flask import Flask, Response
 from flask_limiter import RateLimitExceeded
 from pydantic import ValidationError
-from sqlalchemy import exc as database_errors
 from werkzeug.exceptions import HTTPException
 
+from saltbush.database import DATABASE_OUTAGE_ERRORS
 from saltbush.errors import (
     ApiError,
     InternalError,
@@ -34,9 +34,8 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, _create_error_response)
     app.register_error_handler(HTTPException, _handle_http_error)
     app.register_error_handler(RateLimitExceeded, _handle_ip_limit)
-    app.register_error_handler(database_errors.OperationalError, _handle_database_outage)
-    app.register_error_handler(database_errors.InterfaceError, _handle_database_outage)
-    app.register_error_handler(database_errors.TimeoutError, _handle_database_outage)
+    for error_type in DATABASE_OUTAGE_ERRORS:
+        app.register_error_handler(error_type, _handle_database_outage)
 
 
 def create_validation_response(error: ValidationError) -> Response:

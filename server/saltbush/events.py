@@ -12,7 +12,8 @@ from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from saltbush.auth.authentication import authenticate_token
 from saltbush.config import Settings
-from saltbush.errors import ApiError
+from saltbush.database import DATABASE_OUTAGE_ERRORS
+from saltbush.errors import ApiError, ErrorCode
 from saltbush.redis_options import REDIS_TIMEOUTS
 
 socketio = SocketIO()
@@ -61,4 +62,7 @@ def join_user_room(auth: object = None) -> None:
         session = authenticate_token(str(token))
     except ApiError as error:
         raise SocketRefusedError(error.code.value) from error
+    except DATABASE_OUTAGE_ERRORS as error:
+        # An unhandled exception sends no reply, and the client retries only after a refusal.
+        raise SocketRefusedError(ErrorCode.SERVICE_UNAVAILABLE.value) from error
     join_room(str(session.user_id))

@@ -7,6 +7,7 @@ from email.headerregistry import Address
 from email.message import EmailMessage
 from email.policy import SMTP
 from email.utils import formatdate
+from functools import cache
 from uuid import UUID, uuid4
 
 from saltbush.config import Settings, get_settings
@@ -31,7 +32,7 @@ def build_email(
     *, to: Address, subject: str, text: str, html: str, message_id: UUID | None = None
 ) -> EmailMessage:
     """Build a text and HTML message. Pass the same `message_id` when a message is sent again."""
-    sender = Address(SENDER_NAME, addr_spec=get_settings().mail_from)
+    sender = _get_sender()
     message = EmailMessage(policy=SMTP.clone(cte_type="7bit"))
     message["From"] = sender
     message["To"] = to
@@ -50,7 +51,7 @@ def send_email(message: EmailMessage) -> None:
     try:
         with closing(_connect(settings)) as connection:
             if settings.smtp_security == "starttls":
-                connection.starttls(context=ssl.create_default_context())
+                connection.starttls(context=_load_tls_context())
             if settings.smtp_username:
                 connection.login(settings.smtp_username, settings.smtp_password.get_secret_value())
             connection.send_message(message)
@@ -67,9 +68,22 @@ def send_email(message: EmailMessage) -> None:
 
 def _connect(settings: Settings) -> smtplib.SMTP:
     host, port, timeout = settings.smtp_host, settings.smtp_port, settings.smtp_timeout_seconds
+    # Without it, smtplib makes a reverse DNS lookup that `timeout` does not bound.
+    local_hostname = _get_sender().domain
     if settings.smtp_security == "tls":
-        return smtplib.SMTP_SSL(host, port, timeout=timeout, context=ssl.create_default_context())
-    return smtplib.SMTP(host, port, timeout=timeout)
+        context = _load_tls_context()
+        return smtplib.SMTP_SSL(host, port, local_hostname, timeout=timeout, context=context)
+    return smtplib.SMTP(host, port, local_hostname, timeout=timeout)
+
+
+@cache
+def _load_tls_context() -> ssl.SSLContext:
+    """Cached, because parsing the CA certificates blocks every greenlet of the worker."""
+    return ssl.create_default_context()
+
+
+def _get_sender() -> Address:
+    return Address(SENDER_NAME, addr_spec=get_settings().mail_from)
 
 
 def _classify_refusal(smtp_code: int) -> MailError:

@@ -50,10 +50,10 @@ def schedule_periodic_task(
     get_celery(app).conf.beat_schedule[task.name] = {"task": task.name, "schedule": schedule}
 
 
-def enqueue_task(task: "Task[Any, Any]", *args: str) -> bool:
+def enqueue_task(task: "Task[Any, Any]", *args: str, delay_seconds: int | None = None) -> bool:
     """Queue `task` after a commit. Returns False when Redis is unreachable."""
     try:
-        task.delay(*args)
+        task.apply_async(args, countdown=delay_seconds)
     except OperationalError as error:
         logger.warning("Could not enqueue %s: %s", task.name, error)
         return False

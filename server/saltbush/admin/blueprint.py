@@ -6,13 +6,13 @@ from typing import Any, NoReturn
 from flask import Blueprint, Response, abort, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 from flask_wtf.csrf import generate_csrf
-from sqlalchemy.exc import OperationalError
 from werkzeug.exceptions import HTTPException
 
 from saltbush.admin import auth_routes, formatting, item_routes
 from saltbush.admin.content_kinds import CONTENT_KINDS
 from saltbush.admin.markdown import render_markdown
 from saltbush.content.region_time import convert_to_region_time
+from saltbush.database import DATABASE_OUTAGE_ERRORS
 from saltbush.reference import LABELS, NOTICES, REGIONS
 
 SECURITY_HEADERS = {
@@ -91,9 +91,12 @@ def handle_http_error(error: HTTPException) -> ResponseReturnValue:
     return _render_error_page(error.code or HTTPStatus.INTERNAL_SERVER_ERROR)
 
 
-@blueprint.errorhandler(OperationalError)
-def handle_database_outage(_error: OperationalError) -> ResponseReturnValue:
+def handle_database_outage(_error: Exception) -> ResponseReturnValue:
     return _render_error_page(HTTPStatus.SERVICE_UNAVAILABLE)
+
+
+for error_type in DATABASE_OUTAGE_ERRORS:
+    blueprint.register_error_handler(error_type, handle_database_outage)
 
 
 def _render_error_page(status: int) -> ResponseReturnValue:

@@ -26,6 +26,8 @@ def send_sign_in_code(email: str, purpose: CodePurpose) -> None:
     try:
         send_email(_build_code_email(email, code, purpose))
     except PermanentMailError as error:
+        # A misconfigured relay refuses every address in the same way as an unknown mailbox.
+        logger.warning("Could not send a sign-in code: %s", error)
         message = "We can’t send email to that address. Check the spelling."
         raise ValidationFailedError(message, {"email": message}) from error
     except TransientMailError as error:

@@ -74,6 +74,5 @@ def _handle_mail_error(send: FamilySendRow, error: MailError) -> None:
         return
     claims.release_for_retry(send)
     db.session.commit()
-    deliver_send.apply_async(
-        (str(send.id),), countdown=RETRY_DELAYS_SECONDS[send.attempt_count - 1]
-    )
+    delay_seconds = RETRY_DELAYS_SECONDS[send.attempt_count - 1]
+    enqueue_task(deliver_send, str(send.id), delay_seconds=delay_seconds)

@@ -1,15 +1,17 @@
 """The behaviour that articles and reminders share."""
 
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from saltbush.content import editing
 from saltbush.events import socketio
 from tests.support.admin import read_form, read_text
+from tests.support.concurrency import run_concurrently
 
 CONTENT_CHANGED = ("content.changed", None)
 
@@ -160,9 +162,10 @@ def test_stale_delete_keeps_another_editors_change(editor, other_editor, create_
 
 def test_simultaneous_saves_give_exactly_one_conflict(editor, other_editor, create_item):
     path = create_item().request.path
-    pages = {browser: browser.get(path) for browser in (editor, other_editor)}
-    with ThreadPoolExecutor() as pool:
-        responses = pool.map(lambda browser: browser.submit(pages[browser], status="Draft"), pages)
+    browsers = [editor, other_editor]
+    responses = run_concurrently(
+        [partial(browser.submit, browser.get(path), status="Draft") for browser in browsers]
+    )
     assert sorted(response.status_code for response in responses) == [200, 409]
 
 
@@ -172,9 +175,14 @@ def test_unknown_item_gets_an_html_404(editor, kind, path):
     assert (response.status_code, response.mimetype) == (404, "text/html")
 
 
-def test_database_outage_gets_an_html_503(editor, monkeypatch):
+@pytest.mark.parametrize(
+    "error",
+    [OperationalError("SELECT", None, OSError("connection refused")), PoolTimeoutError()],
+    ids=["refused connection", "exhausted pool"],
+)
+def test_database_outage_gets_an_html_503(editor, monkeypatch, error):
     def raise_outage(*args, **kwargs):
-        raise OperationalError("SELECT", None, OSError("connection refused"))
+        raise error
 
     monkeypatch.setattr(editing, "find_item", raise_outage)
     response = editor.get("/admin/articles/smoke")

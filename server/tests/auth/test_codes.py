@@ -172,6 +172,13 @@ def test_address_that_smtp_refuses_gets_a_field_error(client, inbox):
     assert (response.status_code, list(response.json["fieldErrors"])) == (422, ["email"])
 
 
+def test_smtp_refusal_is_logged_without_the_address(client, inbox, caplog):
+    inbox.refusals[EMAIL] = f"554 Relay access denied for {EMAIL}"
+    client.post("/auth/code", json={"email": EMAIL})
+    assert "554" in caplog.text
+    assert EMAIL not in caplog.text
+
+
 def test_code_is_not_sent_when_smtp_lacks_the_required_tls(client, inbox, override_settings):
     override_settings(smtp_security="starttls")
     assert client.post("/auth/code", json={"email": EMAIL}).status_code == 503

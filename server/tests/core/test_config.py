@@ -39,6 +39,21 @@ def test_short_secret_is_refused_without_being_printed(environment):
     assert "hunter2" not in str(error.value)
 
 
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("MAIL_FROM", "Saltbush <saltbush@example.com>"),
+        ("MAIL_FROM", "saltbush"),
+        ("SIGN_IN_IP_RATE_LIMIT", "60"),
+        ("SIGN_IN_IP_RATE_LIMIT", "60/hr"),
+    ],
+)
+def test_malformed_setting_is_named(environment, name, value):
+    environment.setenv(name, value)
+    with pytest.raises(ValidationError, match=name.lower()):
+        Settings()
+
+
 def test_defaults_use_tls_and_trust_no_origin_or_proxy(environment):
     settings = Settings()
     assert (settings.smtp_security, settings.secure_cookies) == ("starttls", True)

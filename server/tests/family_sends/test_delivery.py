@@ -12,6 +12,10 @@ class WorkerCrash(BaseException):
     """Ends a task the way a killed process would, with no handler running."""
 
 
+def refuse_connection(*args, **kwargs):
+    raise OperationalError("Connection refused")
+
+
 @pytest.fixture
 def crash_task(task_queue, monkeypatch):
     """Run the next task until it calls `module.function_name`."""
@@ -128,9 +132,6 @@ def test_concurrent_runs_of_one_task_send_one_email(sender, task_queue, inbox):
 def test_send_is_accepted_while_redis_is_down_and_delivered_later(
     sender, task_queue, inbox, monkeypatch
 ):
-    def refuse_connection(*args):
-        raise OperationalError("Connection refused")
-
     with monkeypatch.context() as patch:
         patch.setattr(tasks.deliver_send, "apply_async", refuse_connection)
         assert sender.send(NAN, SAM).status_code == 202
@@ -140,6 +141,20 @@ def test_send_is_accepted_while_redis_is_down_and_delivered_later(
 
     assert sender.get_results() == ["Sent", "Sent"]
     assert len(inbox.messages) == 2
+
+
+def test_retry_that_redis_cannot_queue_is_delivered_later(sender, task_queue, inbox, monkeypatch):
+    inbox.refusals[NAN["email"]] = "451 Try again later"
+    sender.send(NAN)
+    with monkeypatch.context() as patch:
+        patch.setattr(tasks.deliver_send, "apply_async", refuse_connection)
+        task_queue.run_next()
+    inbox.refusals.clear()
+    task_queue.advance_time("1 minute")
+    task_queue.run_periodic_task()
+    task_queue.run_all()
+
+    assert sender.get_results() == ["Sent"]
 
 
 def test_periodic_task_leaves_recent_and_claimed_sends_alone(sender, task_queue, crash_task):

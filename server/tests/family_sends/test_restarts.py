@@ -1,8 +1,5 @@
 """A real API, worker and private Redis, killed with SIGKILL while emails are in flight."""
 
-import socket
-import subprocess
-import sys
 from uuid import uuid4
 
 import pytest
@@ -11,16 +8,14 @@ from saltbush.family_sends.tasks import requeue_stale_sends
 from saltbush.task_queue import get_celery
 from tests.support.family_sends import NAN, SAM
 from tests.support.http_client import send_request
-from tests.support.network import find_free_port, wait_until
+from tests.support.network import find_free_port, open_unresponsive_port, wait_until
 from tests.support.private_services import create_redis
 from tests.support.processes import (
-    SERVER_DIRECTORY,
+    CELERY_COMMAND,
     ApiProcess,
-    ServiceProcess,
-    create_environment,
+    create_celery_process,
+    run_server_command,
 )
-
-CELERY_COMMAND = [sys.executable, "-m", "celery", "--app", "worker", "--quiet"]
 
 
 @pytest.fixture(scope="module")
@@ -61,20 +56,14 @@ def wait_for_recovery(private_settings, task_queue, sender):
 
     def recover():
         task_queue.advance_time("3 minutes")
-        subprocess.run(
-            [*CELERY_COMMAND, "call", requeue_stale_sends.name],
-            cwd=SERVER_DIRECTORY,
-            env=create_environment(private_settings),
-            check=True,
-        )
+        run_server_command(private_settings, *CELERY_COMMAND, "call", requeue_stale_sends.name)
         wait_until(lambda: "Queued" not in sender.get_results())
 
     return recover
 
 
 def create_worker(settings):
-    command = [*CELERY_COMMAND, "worker", "--pool", "threads", "--concurrency", "2"]
-    return ServiceProcess(command, lambda: True, create_environment(settings))
+    return create_celery_process(settings, "worker", "--pool", "threads", "--concurrency", "2")
 
 
 def get_delivered_addresses(inbox):
@@ -101,8 +90,8 @@ def test_worker_restart_loses_no_email(
     send_to, wait_for_recovery, private_settings, inbox, execute_sql
 ):
     send_to(NAN, SAM)
-    with socket.create_server(("127.0.0.1", 0)) as silent_smtp_server:
-        changes = {"smtp_port": silent_smtp_server.getsockname()[1], "smtp_timeout_seconds": 600}
+    with open_unresponsive_port() as smtp_port:
+        changes = {"smtp_port": smtp_port, "smtp_timeout_seconds": 600}
         with create_worker(private_settings.model_copy(update=changes)):
             count_claims = "SELECT count(claim_expires_at) FROM family_sends"
             wait_until(lambda: execute_sql(count_claims) == [(2,)])

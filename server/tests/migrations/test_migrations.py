@@ -1,8 +1,6 @@
 """releases/ holds a dump of each release's database, and the responses that it must still give."""
 
 import json
-import os
-import subprocess
 import sys
 from datetime import UTC, datetime
 from pathlib import Path
@@ -18,15 +16,9 @@ from saltbush.auth.tokens import TokenClaims, encode_token
 from saltbush.database import db
 from tests.support.databases import create_temporary_database
 from tests.support.http_client import send_request
-from tests.support.processes import SERVER_DIRECTORY, ApiProcess, create_environment
+from tests.support.processes import ApiProcess, run_server_command
 
 RELEASE_DUMPS = sorted((Path(__file__).parent / "releases").glob("*.sql"))
-
-
-def run_flask(settings, *arguments):
-    environment = {**os.environ, **create_environment(settings)}
-    command = [sys.executable, "-m", "flask", *arguments]
-    subprocess.run(command, cwd=SERVER_DIRECTORY, env=environment, check=True)
 
 
 @pytest.fixture(scope="module", params=RELEASE_DUMPS, ids=lambda path: path.stem)
@@ -37,7 +29,7 @@ def release(request, settings):
         with engine.execution_options(no_parameters=True).begin() as connection:
             connection.exec_driver_sql(request.param.read_text(encoding="utf-8"))
         release_settings = settings.model_copy(update={"database_url": database_url})
-        run_flask(release_settings, "prepare-database")
+        run_server_command(release_settings, sys.executable, "-m", "flask", "prepare-database")
         yield release_settings, engine, json.loads(request.param.with_suffix(".json").read_bytes())
 
 

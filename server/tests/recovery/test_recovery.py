@@ -1,6 +1,5 @@
 """Kills the API, the worker, Redis and PostgreSQL in turn, under load. Run `pytest -m recovery`."""
 
-import sys
 from contextlib import ExitStack
 from types import SimpleNamespace
 from uuid import uuid4
@@ -11,7 +10,7 @@ from tests.recovery.workload import Household
 from tests.support.http_client import fetch_token
 from tests.support.network import wait_until
 from tests.support.private_services import start_private_services
-from tests.support.processes import ApiProcess, ServiceProcess, create_environment
+from tests.support.processes import ApiProcess, create_celery_process
 
 pytestmark = pytest.mark.recovery
 
@@ -19,11 +18,6 @@ HOUSEHOLD_COUNT = 4
 WRITES_BETWEEN_OUTAGES = 100
 # A send that a killed worker had claimed waits for the claim's expiry, then for beat.
 DELIVERY_TIMEOUT_SECONDS = 300
-
-
-def create_celery_process(settings, *arguments):
-    command = [sys.executable, "-m", "celery", "--app", "worker", *arguments, "--loglevel", "error"]
-    return ServiceProcess(command, lambda: True, create_environment(settings))
 
 
 @pytest.fixture

@@ -42,7 +42,7 @@ class TaskQueue:
         self.send_ids = []
         self.countdowns = []
 
-    def apply_async(self, args, kwargs=None, countdown=None):
+    def apply_async(self, args, countdown):
         self.send_ids.append(args[0])
         if countdown is not None:
             self.countdowns.append(countdown)

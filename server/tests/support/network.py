@@ -1,6 +1,7 @@
 import socket
 import time
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from typing import TypeVar
 
 T = TypeVar("T")
@@ -21,3 +22,10 @@ def wait_until(condition: Callable[[], T], timeout_seconds: float = 60) -> T:
             raise TimeoutError(f"{condition} was not met within {timeout_seconds} s")
         time.sleep(0.02)
     return result
+
+
+@contextmanager
+def open_unresponsive_port() -> Iterator[int]:
+    """Yield a loopback port that accepts connections and never answers."""
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        yield listener.getsockname()[1]

@@ -16,6 +16,7 @@ from saltbush.config import Settings
 from tests.support.network import find_free_port, wait_until
 
 SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
+CELERY_COMMAND = [sys.executable, "-m", "celery", "--app", "worker", "--quiet"]
 
 
 class ServiceProcess:
@@ -88,6 +89,17 @@ class ApiProcess(ServiceProcess):
         with suppress(requests.RequestException):
             return requests.get(f"{self.url}/places", timeout=5).ok
         return False
+
+
+def create_celery_process(settings: Settings, *arguments: str) -> ServiceProcess:
+    """A worker or beat. Neither has a readiness check, as tasks wait in Redis until it starts."""
+    command = [*CELERY_COMMAND, *arguments, "--loglevel", "error"]
+    return ServiceProcess(command, lambda: True, create_environment(settings))
+
+
+def run_server_command(settings: Settings, *command: str) -> None:
+    environment = {**os.environ, **create_environment(settings)}
+    subprocess.run(command, cwd=SERVER_DIRECTORY, env=environment, check=True)
 
 
 def create_environment(settings: Settings) -> dict[str, str]:
