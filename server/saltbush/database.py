@@ -7,6 +7,7 @@ from pathlib import Path
 from typing import Any, ClassVar
 
 import click
+import psycopg2
 from flask import Flask
 from flask.cli import with_appcontext
 from flask_migrate import Migrate, upgrade
@@ -15,13 +16,16 @@ from pydantic_core import from_json
 from sqlalchemy import (
     URL,
     DateTime,
+    Engine,
     Enum,
+    ExceptionContext,
     Executable,
     MetaData,
     NullPool,
     Row,
     Text,
     create_engine,
+    event,
     exc,
     make_url,
     text,
@@ -83,6 +87,15 @@ def init_database(app: Flask, settings: Settings) -> None:
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     app.cli.add_command(prepare_database)
+
+
+@event.listens_for(Engine, "handle_error")
+def _hide_failing_row(context: ExceptionContext) -> None:
+    """A constraint violation's DETAIL line quotes the row, which `hide_parameters` leaves in."""
+    error = context.original_exception
+    if isinstance(error, psycopg2.IntegrityError):
+        error.args = (error.diag.message_primary,)
+        raise exc.IntegrityError(context.statement, None, error)
 
 
 def execute_autocommit(

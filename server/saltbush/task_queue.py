@@ -50,7 +50,7 @@ def schedule_periodic_task(
     get_celery(app).conf.beat_schedule[task.name] = {"task": task.name, "schedule": schedule}
 
 
-def enqueue_task(task: "Task[Any, Any]", *args: str, delay_seconds: int | None = None) -> bool:
+def enqueue_task(task: "Task[Any, Any]", *args: str, delay_seconds: int = 0) -> bool:
     """Queue `task` after a commit. Returns False when Redis is unreachable."""
     try:
         task.apply_async(args, countdown=delay_seconds)

@@ -44,7 +44,7 @@ class TaskQueue:
 
     def apply_async(self, args, countdown):
         self.send_ids.append(args[0])
-        if countdown is not None:
+        if countdown:
             self.countdowns.append(countdown)
 
     def run_task(self, send_id):
