@@ -11,6 +11,7 @@ from saltbush.blueprints import SECURITY_SCHEMES
 from saltbush.config import Settings
 from saltbush.content import registration as content
 from saltbush.database import init_database
+from saltbush.database_commands import prepare_database
 from saltbush.error_handlers import create_validation_response, register_error_handlers
 from saltbush.errors import ErrorBody
 from saltbush.events import init_events
@@ -41,6 +42,7 @@ def create_app(settings: Settings | None = None) -> OpenAPI:
     )
     _configure_http(app, settings)
     init_database(app, settings)
+    app.cli.add_command(prepare_database)
     init_rate_limits(app, settings)
     init_task_queue(app, settings)
     register_error_handlers(app)

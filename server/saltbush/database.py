@@ -6,11 +6,9 @@ from enum import Enum as PythonEnum
 from pathlib import Path
 from typing import Any, ClassVar
 
-import click
 import psycopg2
 from flask import Flask
-from flask.cli import with_appcontext
-from flask_migrate import Migrate, upgrade
+from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from pydantic_core import from_json
 from sqlalchemy import (
@@ -21,14 +19,11 @@ from sqlalchemy import (
     ExceptionContext,
     Executable,
     MetaData,
-    NullPool,
     Row,
     Text,
-    create_engine,
     event,
     exc,
     make_url,
-    text,
 )
 from sqlalchemy.orm import DeclarativeBase
 
@@ -86,7 +81,6 @@ def init_database(app: Flask, settings: Settings) -> None:
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
-    app.cli.add_command(prepare_database)
 
 
 @event.listens_for(Engine, "handle_error")
@@ -109,22 +103,3 @@ def execute_autocommit(
 def parse_database_url(database_url: str) -> URL:
     """SQLAlchemy reads a plain `postgresql://` as psycopg 3, so name the installed driver."""
     return make_url(database_url).set(drivername="postgresql+psycopg2")
-
-
-def create_database_if_missing(url: URL) -> None:
-    engine = create_engine(
-        url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
-    )
-    with engine.connect() as connection:
-        lookup = text("SELECT 1 FROM pg_database WHERE datname = :name")
-        if connection.scalar(lookup, {"name": url.database}) is None:
-            name = engine.dialect.identifier_preparer.quote(str(url.database))
-            connection.execute(text(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"))
-
-
-@click.command("prepare-database")
-@with_appcontext
-def prepare_database() -> None:
-    """Create the database if it is missing, and apply all migrations."""
-    create_database_if_missing(db.engine.url)
-    upgrade()

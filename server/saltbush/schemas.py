@@ -18,6 +18,7 @@ from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
 
 from saltbush.reference import LIMITS
+from saltbush.text import normalize_line
 
 INVALID_EMAIL_MESSAGE = "Enter an email like name@example.com."
 
@@ -66,11 +67,6 @@ def normalize_email(value: str) -> str:
     return f"{result.local_part}@{result.ascii_domain}".lower()
 
 
-def _normalize_line(value: str) -> str:
-    # PostgreSQL cannot store NUL, and an email header cannot hold a line break.
-    return " ".join(value.replace("\0", "").split())
-
-
 Instant = Annotated[
     AwareDatetime,
     # The bounds keep the conversion to UTC inside datetime's range.
@@ -84,5 +80,5 @@ EmailAddress = Annotated[
     AfterValidator(normalize_email),
 ]
 PersonName = Annotated[
-    str, Field(max_length=LIMITS.length.short_text), AfterValidator(_normalize_line)
+    str, Field(max_length=LIMITS.length.short_text), AfterValidator(normalize_line)
 ]

@@ -104,12 +104,12 @@ def client(app):
 def execute_sql(app):
     """Run and commit a statement outside any request. Returns its rows, if it has any."""
 
-    def execute(statement, **parameters):
+    def execute_statement(statement, **parameters):
         with app.app_context(), db.engine.begin() as connection:
             result = connection.execute(db.text(statement), parameters)
             return result.all() if result.returns_rows else None
 
-    return execute
+    return execute_statement
 
 
 @pytest.fixture
@@ -166,8 +166,8 @@ def published_events(monkeypatch):
 def override_settings(app, monkeypatch):
     """Change settings that are read during a request, for one test."""
 
-    def override(**changes):
+    def apply_changes(**changes):
         changed = app.extensions["settings"].model_copy(update=changes)
         monkeypatch.setitem(app.extensions, "settings", changed)
 
-    return override
+    return apply_changes

@@ -26,7 +26,7 @@ blueprint.before_request(require_editor)
 
 
 @blueprint.before_request
-def raise_form_size_limit() -> None:
+def increase_form_size_limit() -> None:
     """Registered after `require_editor`, so that only an editor can submit a large body."""
     request.max_content_length = request.max_form_memory_size = MAX_FORM_BYTES
 

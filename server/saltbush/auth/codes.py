@@ -20,7 +20,7 @@ class RollingLimit(NamedTuple):
     window: timedelta
     message: str
 
-    def enforce(self, times: list[datetime], now: datetime) -> list[datetime]:
+    def check_recent_times(self, times: list[datetime], now: datetime) -> list[datetime]:
         """Return the `times` inside the window, or raise if they have reached `max_count`."""
         recent_times = [time for time in times if time > now - self.window]
         if len(recent_times) >= self.max_count:
@@ -44,8 +44,8 @@ def issue_code(email: str, purpose: CodePurpose) -> str:
         .on_conflict_do_update(constraint="pk_sign_in_codes", set_={"email": email})
         .returning(SignInCodeRow)
     ).one()
-    FAILURE_LIMIT.enforce(row.failure_times, now)
-    row.request_times = [*REQUEST_LIMIT.enforce(row.request_times, now), now]
+    FAILURE_LIMIT.check_recent_times(row.failure_times, now)
+    row.request_times = [*REQUEST_LIMIT.check_recent_times(row.request_times, now), now]
     code = "".join(secrets.choice("0123456789") for _ in range(LIMITS.length.sign_in_code))
     row.code_hash = _hash_code(email, code)
     row.expires_at = now + CODE_LIFETIME
@@ -61,12 +61,12 @@ def refund_code_request(email: str, purpose: CodePurpose) -> None:
 
 
 def consume_code(email: str, code: str, purpose: CodePurpose) -> bool:
-    """Use up `code` and return True, or count a failure and return False."""
+    """Consume `code` and return True, or count a failure and return False."""
     now = datetime.now(UTC)
     row = db.session.get(SignInCodeRow, (email, purpose), with_for_update=True)
     if row is None:
         return False
-    recent_failure_times = FAILURE_LIMIT.enforce(row.failure_times, now)
+    recent_failure_times = FAILURE_LIMIT.check_recent_times(row.failure_times, now)
     consumed_email = db.session.scalar(
         update(SignInCodeRow)
         .filter_by(email=email, purpose=purpose, code_hash=_hash_code(email, code))

@@ -38,7 +38,7 @@ def send_sign_in_code(email: str, purpose: CodePurpose) -> None:
 
 
 def verify_sign_in_code(email: str, code: str, purpose: CodePurpose) -> None:
-    """Use up `code` in the caller's transaction, or commit the failure and raise."""
+    """Consume `code` in the caller's transaction, or commit the failure and raise."""
     if not consume_code(email, code, purpose):
         db.session.commit()
         raise InvalidCodeError

@@ -1,4 +1,4 @@
-"""Copies the starter content into the database, leaving alone every row that an editor saved."""
+"""Copies the starter content into the database, skipping every row that an editor saved."""
 
 from collections.abc import Sequence
 from typing import Any

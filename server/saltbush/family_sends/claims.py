@@ -15,7 +15,7 @@ from saltbush.family_sends.models import FailureReason, FamilySendRow, SendResul
 
 # Longer than an SMTP conversation in which every command takes the default timeout.
 CLAIM_DURATION = timedelta(minutes=2)
-# Longer than the longest retry delay, so that a waiting retry is not taken for a lost task.
+# Longer than the longest retry delay, so that a waiting retry does not count as a lost task.
 STALE_AFTER = timedelta(seconds=45)
 
 IS_CLAIMABLE = and_(
@@ -39,7 +39,7 @@ def claim_send(send_id: UUID) -> FamilySendRow | None:
 
 
 def record_sent(send: FamilySendRow) -> None:
-    """Applies even after the claim has expired, because the email has left either way."""
+    """Applies even after the claim has expired, because the SMTP server has accepted the email."""
     db.session.execute(
         update(FamilySendRow)
         .where(FamilySendRow.id == send.id)
@@ -57,7 +57,7 @@ def release_for_retry(send: FamilySendRow) -> None:
     db.session.execute(_build_release(send).values(enqueued_at=func.now()))
 
 
-def take_stale_send_ids() -> Sequence[UUID]:
+def mark_stale_sends_enqueued() -> Sequence[UUID]:
     """Return the Queued sends whose task was lost, and mark them as queued just now."""
     return db.session.scalars(
         update(FamilySendRow)

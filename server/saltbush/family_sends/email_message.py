@@ -14,6 +14,7 @@ from saltbush.family_sends.models import FamilySendRow
 from saltbush.mail import build_email
 from saltbush.plans.document import Plan
 from saltbush.reference import LABELS, NOTICES, REGIONS, Region, RegionDetails
+from saltbush.text import normalize_line
 
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f]")
 WORD_JOINER = "\u2060"
@@ -66,5 +67,5 @@ def _build_address(name: str, email: str) -> Address:
 
 def _to_header_text(text: str) -> str:
     """Make `text` one line, and keep the email package from decoding `=?…?=` as RFC 2047."""
-    line = " ".join(CONTROL_CHARACTER_PATTERN.sub(" ", text).split())
+    line = normalize_line(CONTROL_CHARACTER_PATTERN.sub(" ", text))
     return line.replace("=?", f"={WORD_JOINER}?")

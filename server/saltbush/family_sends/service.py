@@ -1,4 +1,4 @@
-"""What a user can do with sends. The user's row lock serialises the writes."""
+"""Creates, lists and retries sends. The user's row lock serialises the writes."""
 
 from collections.abc import Iterable, Sequence
 from datetime import UTC, datetime

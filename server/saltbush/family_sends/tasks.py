@@ -49,7 +49,7 @@ def deliver_send(send_id: str) -> None:
 @shared_task
 def requeue_stale_sends() -> None:
     """Replace the tasks that a worker crash or a Redis outage has lost."""
-    send_ids = claims.take_stale_send_ids()
+    send_ids = claims.mark_stale_sends_enqueued()
     db.session.commit()
     enqueue_deliveries(send_ids)
 

@@ -4,7 +4,7 @@ from uuid import uuid4
 from saltbush.database import db
 
 
-def update(resident, **changes):
+def update_account(resident, **changes):
     return resident.client.patch("/account", json=changes)
 
 
@@ -13,23 +13,27 @@ def register_device(resident, token):
 
 
 def test_update_changes_only_the_given_fields(resident):
-    update(resident, displayName="Kim", region="VIC")
-    update(resident, pushEnabled=True)
+    update_account(resident, displayName="Kim", region="VIC")
+    update_account(resident, pushEnabled=True)
     expected = {**resident.user, "displayName": "Kim", "region": "VIC", "pushEnabled": True}
     assert resident.client.get("/account").json == expected
 
 
 def test_display_name_becomes_one_trimmed_line(resident):
-    assert update(resident, displayName=" 金 🌿\r\nLee\0 ").json["displayName"] == "金 🌿 Lee"
+    assert (
+        update_account(resident, displayName=" 金 🌿\r\nLee\0 ").json["displayName"] == "金 🌿 Lee"
+    )
 
 
 def test_blank_display_name_clears_the_name(resident):
-    update(resident, displayName="Kim")
-    assert update(resident, displayName="  ").json["displayName"] is None
+    update_account(resident, displayName="Kim")
+    assert update_account(resident, displayName="  ").json["displayName"] is None
 
 
 def test_update_names_each_invalid_field(resident):
-    response = update(resident, region="Narnia", displayName="x" * 81, email="a@example.com")
+    response = update_account(
+        resident, region="Narnia", displayName="x" * 81, email="a@example.com"
+    )
     assert set(response.json["fieldErrors"]) == {"region", "displayName", "email"}
 
 

@@ -12,29 +12,29 @@ WRONG_CODE = "0000000"
 
 @pytest.fixture
 def request_code(client, inbox):
-    def request():
+    def request_and_read_code():
         assert client.post("/auth/code", json={"email": EMAIL}).status_code == 204
         return inbox.get_latest_code(EMAIL)
 
-    return request
+    return request_and_read_code
 
 
-def verify(client, code, **body):
+def verify_code(client, code, **body):
     return client.post("/auth/verify", json={"email": EMAIL, "code": code, **body})
 
 
-def guess(client, count):
-    return [verify(client, WRONG_CODE).status_code for _ in range(count)]
+def submit_wrong_codes(client, count):
+    return [verify_code(client, WRONG_CODE).status_code for _ in range(count)]
 
 
 def test_first_sign_in_creates_the_user_with_the_region(client, request_code):
-    user = verify(client, request_code(), region="NT-North").json["user"]
+    user = verify_code(client, request_code(), region="NT-North").json["user"]
     assert (user["email"], user["region"], user["pushEnabled"]) == (EMAIL, "NT-North", False)
 
 
 def test_later_sign_in_keeps_the_user_and_their_region(client, request_code):
-    first = verify(client, request_code(), region="VIC").json["user"]
-    assert verify(client, request_code(), region="TAS").json["user"] == first
+    first = verify_code(client, request_code(), region="VIC").json["user"]
+    assert verify_code(client, request_code(), region="TAS").json["user"] == first
 
 
 def test_code_request_answers_alike_for_known_and_unknown_addresses(client, resident):
@@ -48,7 +48,7 @@ def test_code_request_answers_alike_for_known_and_unknown_addresses(client, resi
 @pytest.mark.parametrize("typed", [" Kim@Example.COM ", "Kim Lee <kim@example.com>"])
 def test_address_is_normalised(client, inbox, typed):
     client.post("/auth/code", json={"email": typed})
-    assert verify(client, inbox.get_latest_code(EMAIL)).status_code == 200
+    assert verify_code(client, inbox.get_latest_code(EMAIL)).status_code == 200
 
 
 @pytest.mark.parametrize("typed", ["", "kim", "kim@example", "kim@example.com\nBcc: a@example.com"])
@@ -59,7 +59,7 @@ def test_invalid_address_gets_a_field_error(client, typed):
 
 def test_code_may_contain_spaces(client, request_code):
     code = request_code()
-    assert verify(client, f" {code[:4]} {code[4:]}\n").status_code == 200
+    assert verify_code(client, f" {code[:4]} {code[4:]}\n").status_code == 200
 
 
 def test_email_holds_the_code_in_subject_and_html(inbox, request_code):
@@ -74,24 +74,24 @@ def test_code_is_not_stored_in_clear(request_code, execute_sql):
 
 def test_reused_code_is_refused(client, request_code):
     code = request_code()
-    verify(client, code)
-    response = verify(client, code)
+    verify_code(client, code)
+    response = verify_code(client, code)
     assert (response.status_code, response.json["code"]) == (401, "invalid_code")
 
 
 def test_expired_code_is_refused(client, request_code, execute_sql):
     code = request_code()
     execute_sql("UPDATE sign_in_codes SET expires_at = expires_at - interval '10 minutes'")
-    assert verify(client, code).json["code"] == "invalid_code"
+    assert verify_code(client, code).json["code"] == "invalid_code"
 
 
 def test_address_without_a_code_is_refused(client):
-    assert verify(client, "12345678").json["code"] == "invalid_code"
+    assert verify_code(client, "12345678").json["code"] == "invalid_code"
 
 
 def test_new_code_replaces_the_last(client, request_code):
     old_code, new_code = request_code(), request_code()
-    assert [verify(client, code).status_code for code in (old_code, new_code)] == [401, 200]
+    assert [verify_code(client, code).status_code for code in (old_code, new_code)] == [401, 200]
 
 
 def test_resident_code_does_not_sign_in_an_editor(app, request_code):
@@ -103,17 +103,17 @@ def test_resident_code_does_not_sign_in_an_editor(app, request_code):
 @pytest.mark.parametrize(("guess_count", "expected_status"), [(4, 200), (5, 401)])
 def test_code_allows_five_attempts(client, request_code, guess_count, expected_status):
     code = request_code()
-    guess(client, guess_count)
-    assert verify(client, code).status_code == expected_status
+    submit_wrong_codes(client, guess_count)
+    assert verify_code(client, code).status_code == expected_status
 
 
 def test_new_codes_do_not_reset_the_twenty_daily_failures(client, request_code):
     for _ in range(4):
         request_code()
-        assert guess(client, 4) == [401] * 4
+        assert submit_wrong_codes(client, 4) == [401] * 4
     code = request_code()
-    guess(client, 4)
-    response = verify(client, code)
+    submit_wrong_codes(client, 4)
+    response = verify_code(client, code)
     assert (response.status_code, response.json["code"]) == (429, "rate_limited")
 
 
@@ -122,7 +122,7 @@ def test_failures_stop_counting_after_a_day(client, request_code, execute_sql):
     execute_sql(
         "UPDATE sign_in_codes SET failure_times = array_fill(now() - interval '25 h', ARRAY[20])"
     )
-    assert verify(client, code).status_code == 200
+    assert verify_code(client, code).status_code == 200
 
 
 def test_sixth_code_in_an_hour_is_refused_with_retry_after(client, request_code):
@@ -135,7 +135,7 @@ def test_sixth_code_in_an_hour_is_refused_with_retry_after(client, request_code)
 
 def test_concurrent_uses_of_one_code_sign_in_once(app, request_code):
     code = request_code()
-    responses = run_concurrently([lambda: verify(app.test_client(), code)] * 4)
+    responses = run_concurrently([lambda: verify_code(app.test_client(), code)] * 4)
     assert sorted(response.status_code for response in responses) == [200, 401, 401, 401]
 
 
@@ -157,7 +157,7 @@ def test_ip_limit_ignores_a_forwarded_address_without_a_trusted_proxy(client, ov
     override_settings(sign_in_ip_rate_limit="1/hour")
     client.environ_base["REMOTE_ADDR"] = "192.0.2.2"
     client.post("/auth/code", json={"email": EMAIL}, headers={"X-Forwarded-For": "192.0.2.3"})
-    assert verify(client, WRONG_CODE).status_code == 429
+    assert verify_code(client, WRONG_CODE).status_code == 429
 
 
 def test_smtp_outage_answers_503_and_does_not_use_up_the_hourly_limit(client, inbox):

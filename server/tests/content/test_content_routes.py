@@ -11,7 +11,7 @@ def published_pages(editor):
     return dict(zip(PATHS, [editor.create_article(), editor.create_reminder()], strict=True))
 
 
-def revalidate(client, path, etag):
+def get_if_none_match(client, path, etag):
     return client.get(path, headers={"If-None-Match": etag})
 
 
@@ -72,7 +72,7 @@ def test_articles_are_ordered_by_topic_then_position(editor, get_articles):
 @pytest.mark.usefixtures("published_pages")
 def test_unchanged_fetch_returns_304_with_no_body(client, path, etag_prefix):
     etag = client.get(path).headers["ETag"]
-    response = revalidate(client, path, etag_prefix + etag)
+    response = get_if_none_match(client, path, etag_prefix + etag)
     assert (response.status_code, response.data, response.headers["ETag"]) == (304, b"", etag)
 
 
@@ -81,14 +81,14 @@ def test_unchanged_fetch_returns_304_with_no_body(client, path, etag_prefix):
 def test_editing_or_unpublishing_changes_the_etag(client, editor, published_pages, path, change):
     etag = client.get(path).headers["ETag"]
     editor.submit(published_pages[path], **change)
-    assert revalidate(client, path, etag).status_code == 200
+    assert get_if_none_match(client, path, etag).status_code == 200
 
 
 @pytest.mark.parametrize("change", [{"status": "Draft"}, {"regions": ["TAS"]}])
 def test_a_draft_or_another_regions_reminder_keeps_the_etag(client, editor, change):
     etag = client.get("/reminders?region=VIC").headers["ETag"]
     editor.create_reminder(**change)
-    assert revalidate(client, "/reminders?region=VIC", etag).status_code == 304
+    assert get_if_none_match(client, "/reminders?region=VIC", etag).status_code == 304
 
 
 def test_body_matches_its_etag_when_a_write_commits_between_them(

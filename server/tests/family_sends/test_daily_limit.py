@@ -21,10 +21,15 @@ def test_request_that_would_pass_the_limit_is_refused_whole(sender):
     assert len(sender.list_sends()) == 49
 
 
-def test_limit_covers_all_plans_of_one_account_only(sender, resident, sign_in):
+def test_limit_covers_all_plans_of_an_account(sender, resident):
     send_emails(sender, 50)
 
     assert PlanSender(resident).send(NAN).status_code == 429
+
+
+def test_limit_ignores_other_accounts(sender, sign_in):
+    send_emails(sender, 50)
+
     assert PlanSender(sign_in("other@example.com")).send(NAN).status_code == 202
 
 

@@ -41,7 +41,7 @@ def api(migrated_app, private_settings):
 
 
 @pytest.fixture
-def send_to(api, redis, resident, sender):
+def send_plan_to(api, redis, resident, sender):
     def post_send(*recipients):
         body = {"requestId": str(uuid4()), "recipients": recipients}
         path = f"/plans/{sender.plan_id}/send"
@@ -54,12 +54,12 @@ def send_to(api, redis, resident, sender):
 def wait_for_recovery(private_settings, task_queue, sender):
     """Let the claims expire, queue the periodic task as beat would, and wait for the results."""
 
-    def recover():
+    def requeue_and_wait():
         task_queue.advance_time("3 minutes")
         run_server_command(private_settings, *CELERY_COMMAND, "call", requeue_stale_sends.name)
         wait_until(lambda: "Queued" not in sender.get_results())
 
-    return recover
+    return requeue_and_wait
 
 
 def create_worker(settings):
@@ -74,10 +74,12 @@ def test_beat_runs_the_periodic_task(app):
     assert requeue_stale_sends.name in get_celery(app).conf.beat_schedule
 
 
-def test_redis_restart_loses_no_email(redis, send_to, wait_for_recovery, private_settings, inbox):
-    send_to(NAN)
+def test_redis_restart_loses_no_email(
+    redis, send_plan_to, wait_for_recovery, private_settings, inbox
+):
+    send_plan_to(NAN)
     redis.kill()
-    send_to(SAM)
+    send_plan_to(SAM)
     redis.start()
 
     with create_worker(private_settings):
@@ -89,7 +91,7 @@ def test_redis_restart_loses_no_email(redis, send_to, wait_for_recovery, private
 def test_worker_restart_loses_no_email(
     send_to, wait_for_recovery, private_settings, inbox, execute_sql
 ):
-    send_to(NAN, SAM)
+    send_plan_to(NAN, SAM)
     with open_unresponsive_port() as smtp_port:
         changes = {"smtp_port": smtp_port, "smtp_timeout_seconds": 600}
         with create_worker(private_settings.model_copy(update=changes)):

@@ -20,7 +20,7 @@ def open_socket():
     """Connect, and return the queue of received event names. Raises if the server refuses."""
     clients = []
 
-    def connect(api, auth, origin=None):
+    def connect_socket(api, auth, origin=None):
         events, refusals = Queue(), []
         client = socketio.Client(
             reconnection=False, request_timeout=30, websocket_extra_options={"origin": origin}
@@ -34,6 +34,6 @@ def open_socket():
             raise ConnectionRefusedError(refusals) from error
         return events
 
-    yield connect
+    yield connect_socket
     for client in clients:
         client.disconnect()

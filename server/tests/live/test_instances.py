@@ -20,26 +20,30 @@ def instances(migrated_app, settings):
 
 
 @pytest.fixture
-def listen(instances, settings, open_socket):
+def subscribe_to_events(instances, settings, open_socket):
     """Open a socket on the first instance, and wait until it has subscribed to Redis."""
 
-    def listen_as(resident):
+    def subscribe_resident(resident):
         events = open_socket(instances[0], {"token": resident.token})
         with Redis.from_url(settings.redis_url) as redis:
             wait_until(lambda: redis.pubsub_channels(f"{settings.redis_namespace}:events"))
         return events
 
-    return listen_as
+    return subscribe_resident
 
 
-def test_write_on_one_instance_notifies_a_socket_on_the_other(instances, resident, listen):
-    events = listen(resident)
+def test_write_on_one_instance_notifies_a_socket_on_the_other(
+    instances, resident, subscribe_to_events
+):
+    events = subscribe_to_events(resident)
     create_plan(instances[1], resident.token)
     assert events.get(timeout=TIMEOUT_SECONDS) == "plans.changed"
 
 
-def test_socket_receives_broadcasts_but_not_another_users_events(resident, sign_in, listen):
-    events = listen(resident)
+def test_socket_receives_broadcasts_but_not_another_users_events(
+    resident, sign_in, subscribe_to_events
+):
+    events = subscribe_to_events(resident)
     sign_in("neighbour@example.com").create_plan()
     publish_event(Event.CONTENT_CHANGED)
     assert events.get(timeout=TIMEOUT_SECONDS) == "content.changed"

@@ -1,7 +1,7 @@
 import pytest
 
 
-def search(client, text):
+def search_places(client, text):
     places = client.get("/places", query_string={"q": text}).json["places"]
     return [f"{place['name']} {place['state']} {place['postcode']}" for place in places]
 
@@ -43,32 +43,32 @@ def search(client, text):
     ],
 )
 def test_search_puts_the_expected_town_first(client, text, expected):
-    assert search(client, text)[0] == expected
+    assert search_places(client, text)[0] == expected
 
 
 def test_search_lists_the_towns_of_a_postcode_with_a_leading_zero(client):
-    assert "Humpty Doo NT 0836" in search(client, "0836")
+    assert "Humpty Doo NT 0836" in search_places(client, "0836")
 
 
 def test_search_matches_a_later_word_of_the_name(client):
-    assert "Mount Macedon VIC 3441" in search(client, "macedon")
+    assert "Mount Macedon VIC 3441" in search_places(client, "macedon")
 
 
 def test_search_lists_a_place_with_two_source_spellings_once(client):
-    assert search(client, "o'connor") == ["O'Connor ACT 2602", "O'Connor WA 6163"]
+    assert search_places(client, "o'connor") == ["O'Connor ACT 2602", "O'Connor WA 6163"]
 
 
 def test_search_omits_post_office_box_postcodes(client):
-    assert "Sydney NSW 2001" not in search(client, "sydney 2001")
+    assert "Sydney NSW 2001" not in search_places(client, "sydney 2001")
 
 
 def test_search_returns_at_most_eight_places(client):
-    assert len(search(client, "mount")) == 8
+    assert len(search_places(client, "mount")) == 8
 
 
 @pytest.mark.parametrize("text", ["", " ", "k", "%", "zzzzzz", "\0", "🔥"])
 def test_search_returns_no_places_without_a_match(client, text):
-    assert search(client, text) == []
+    assert search_places(client, text) == []
 
 
 def test_search_returns_the_coordinates(client):

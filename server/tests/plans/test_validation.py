@@ -4,12 +4,12 @@ from uuid import uuid4
 import pytest
 
 from saltbush.reference import CONTENT_DIRECTORY
-from tests.support.factories import build_plan
+from tests.support.factories import build_empty_draft, build_plan
 
 ELIGIBILITY_CASES = json.loads((CONTENT_DIRECTORY / "reference/eligibility-cases.json").read_text())
 
 
-def put(resident, plan):
+def put_new_plan(resident, plan):
     return resident.put_plan(uuid4(), plan=plan)
 
 
@@ -21,11 +21,11 @@ def test_stay_and_defend_is_accepted_only_when_eligible(resident, case):
         assessment={key: case[key] for key in ("mobilityOk", "trainedDefender", "prepItems")},
         household={"specialNeeds": case["specialNeeds"]},
     )
-    assert put(resident, plan).status_code == (200 if case["eligible"] else 422)
+    assert put_new_plan(resident, plan).status_code == (200 if case["eligible"] else 422)
 
 
 def test_ready_plan_without_a_decision_is_refused(resident):
-    response = put(resident, build_plan(decision="Undecided"))
+    response = put_new_plan(resident, build_plan(decision="Undecided"))
     assert list(response.json["fieldErrors"]) == ["plan.decision"]
 
 
@@ -33,23 +33,13 @@ def test_ready_plan_without_a_decision_is_refused(resident):
     "destinations", [[], [{"id": str(uuid4()), "name": " ", "route": "North", "order": 1}]]
 )
 def test_ready_plan_without_a_named_destination_is_refused(resident, destinations):
-    response = put(resident, build_plan(destinations=destinations))
+    response = put_new_plan(resident, build_plan(destinations=destinations))
     assert response.json["fieldErrors"] == {"plan.destinations": "Add at least one place to go."}
 
 
 def test_draft_with_nothing_answered_is_accepted(resident):
-    sections = {name: dict.fromkeys(build_plan()[name]) for name in ("property", "household")}
-    plan = build_plan(
-        name="",
-        scenario=None,
-        status="Draft",
-        decision="Undecided",
-        assessment={"mobilityOk": None, "trainedDefender": None, "prepItems": [None] * 8},
-        trigger={"leaveWhen": None, "transportPlan": None, "backupShelter": None, "kitItems": []},
-        destinations=[],
-        **sections,
-    )
-    assert put(resident, plan).json["plan"] == plan
+    plan = build_empty_draft()
+    assert put_new_plan(resident, plan).json["plan"] == plan
 
 
 @pytest.mark.parametrize(
@@ -62,7 +52,10 @@ def test_text_round_trips_unchanged(resident, name):
 
 def test_instants_keep_their_milliseconds(resident):
     updated_at = "2027-01-09T21:15:00.120Z"
-    assert put(resident, build_plan(updatedAt=updated_at)).json["plan"]["updatedAt"] == updated_at
+    assert (
+        put_new_plan(resident, build_plan(updatedAt=updated_at)).json["plan"]["updatedAt"]
+        == updated_at
+    )
 
 
 @pytest.mark.parametrize(
@@ -81,10 +74,10 @@ def test_instants_keep_their_milliseconds(resident):
     ],
 )
 def test_invalid_field_is_named(resident, overrides, field_path):
-    body = put(resident, build_plan(**overrides)).json
+    body = put_new_plan(resident, build_plan(**overrides)).json
     assert (body["code"], list(body["fieldErrors"])) == ("validation_failed", [field_path])
 
 
 def test_body_over_128_kb_is_refused(resident):
-    response = put(resident, build_plan(name="x" * 128 * 1024))
+    response = put_new_plan(resident, build_plan(name="x" * 128 * 1024))
     assert (response.status_code, response.json["code"]) == (413, "payload_too_large")

@@ -6,9 +6,9 @@ def run_concurrently(actions):
     """Start all `actions` together, each on its own thread and so its own database connection."""
     barrier = Barrier(len(actions))
 
-    def run(action):
+    def run_after_barrier(action):
         barrier.wait()
         return action()
 
     with ThreadPoolExecutor(len(actions)) as executor:
-        return list(executor.map(run, actions))
+        return list(executor.map(run_after_barrier, actions))

@@ -6,7 +6,8 @@ from uuid import uuid4
 
 from sqlalchemy import NullPool, create_engine, text
 
-from saltbush.database import create_database_if_missing, parse_database_url
+from saltbush.database import parse_database_url
+from saltbush.database_commands import create_database_if_missing
 
 SERVER_URL = parse_database_url(
     os.environ.get("TEST_DATABASE_URL", "postgresql://postgres@127.0.0.1:5432/postgres")

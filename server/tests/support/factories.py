@@ -23,3 +23,20 @@ def build_write(base_version: int = 0, **overrides: object) -> dict[str, Any]:
         "localEditCount": 1,
         **overrides,
     }
+
+
+def build_empty_draft() -> dict[str, Any]:
+    """Return a Draft in which no question is answered."""
+    plan = build_plan()
+    return build_plan(
+        name="",
+        scenario=None,
+        status="Draft",
+        decision="Undecided",
+        property=dict.fromkeys(plan["property"]),
+        household=dict.fromkeys(plan["household"]),
+        assessment={**dict.fromkeys(plan["assessment"]), "prepItems": [None] * 8},
+        trigger={**dict.fromkeys(plan["trigger"]), "kitItems": []},
+        destinations=[],
+        contacts=[],
+    )

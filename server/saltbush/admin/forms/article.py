@@ -17,9 +17,10 @@ from wtforms.validators import InputRequired, NumberRange
 
 from saltbush.admin.forms.base import ContentForm
 from saltbush.admin.forms.choices import GRAPHIC_CHOICES, ICON_CHOICES, TOPIC_CHOICES
-from saltbush.admin.forms.text import limit_length, normalize_line, normalize_text, require_text
+from saltbush.admin.forms.validators import limit_length, require_text
 from saltbush.content import schemas
 from saltbush.content.models import ArticleRow
+from saltbush.text import normalize_line, normalize_text
 
 DEFAULT_POSITION = 500
 MAX_POSITION = 9999

@@ -4,8 +4,8 @@ from wtforms import Form, IntegerField, SearchField, SelectChoice, SelectField
 from wtforms.validators import NumberRange
 
 from saltbush.admin.forms.choices import REGION_CHOICES, TOPIC_CHOICES
-from saltbush.admin.forms.text import normalize_line
 from saltbush.content.models import ContentStatus
+from saltbush.text import normalize_line
 
 # Keeps the query's OFFSET inside PostgreSQL's integer range.
 MAX_PAGE_NUMBER = 1_000_000

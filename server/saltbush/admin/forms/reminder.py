@@ -17,7 +17,7 @@ from wtforms.widgets import CheckboxInput
 from saltbush.admin.formatting import format_time
 from saltbush.admin.forms.base import ContentForm
 from saltbush.admin.forms.choices import REGION_CHOICES
-from saltbush.admin.forms.text import normalize_line, require_text
+from saltbush.admin.forms.validators import require_text
 from saltbush.content import schemas
 from saltbush.content.models import ReminderRow
 from saltbush.content.region_time import (
@@ -26,6 +26,7 @@ from saltbush.content.region_time import (
     convert_to_utc,
 )
 from saltbush.reference import REGIONS, Region
+from saltbush.text import normalize_line
 
 # A date input turns a two-digit year such as 27 into 0027.
 VALID_YEARS = range(2020, 2100)

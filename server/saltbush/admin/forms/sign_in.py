@@ -1,9 +1,10 @@
 from flask_wtf import FlaskForm
 from wtforms import EmailField, StringField, ValidationError
 
-from saltbush.admin.forms.text import normalize_line, require_text
+from saltbush.admin.forms.validators import require_text
 from saltbush.reference import LIMITS
 from saltbush.schemas import normalize_email
+from saltbush.text import normalize_line
 
 
 class EmailForm(FlaskForm):

@@ -63,16 +63,16 @@ def list_paths(value):
     return [(), *((key, *path) for key in keys for path in list_paths(value[key]))]
 
 
-def replace_at(value, path, replacement):
+def replace_at_path(value, path, replacement):
     if not path:
         return replacement
     result = deepcopy(value)
-    result[path[0]] = replace_at(value[path[0]], path[1:], replacement)
+    result[path[0]] = replace_at_path(value[path[0]], path[1:], replacement)
     return result
 
 
 @pytest.fixture
-def send(resident, execute_sql):
+def send_body(resident, execute_sql):
     resident.put_plan(PLAN_ID)
 
     def send_request(route, data=None):
@@ -97,17 +97,22 @@ def test_every_route_with_a_body_is_fuzzed(app):
 @pytest.mark.parametrize("route", VALID_BODIES)
 @settings(max_examples=100)
 @given(data=st.data())
-def test_body_with_any_value_in_any_field_gives_no_500(send, route, data):
+def test_body_with_any_value_in_any_field_gives_no_500(send_body, route, data):
     body = VALID_BODIES[route]
     path = data.draw(st.sampled_from(list_paths(body)))
-    assert send(route, json.dumps(replace_at(body, path, data.draw(json_values)))).status_code < 500
+    assert (
+        send_body(
+            route, json.dumps(replace_at_path(body, path, data.draw(json_values)))
+        ).status_code
+        < 500
+    )
 
 
 @pytest.mark.parametrize("route", VALID_BODIES)
-def test_body_with_each_edge_value_in_each_field_gives_no_500(send, route):
+def test_body_with_each_edge_value_in_each_field_gives_no_500(send_body, route):
     body = VALID_BODIES[route]
     statuses = {
-        send(route, json.dumps(replace_at(body, path, value))).status_code
+        send_body(route, json.dumps(replace_at_path(body, path, value))).status_code
         for path in list_paths(body)
         for value in EDGE_VALUES
     }
@@ -115,12 +120,12 @@ def test_body_with_each_edge_value_in_each_field_gives_no_500(send, route):
 
 
 @pytest.mark.parametrize("name", RAW_BODIES)
-def test_malformed_json_gives_422(send, name):
-    assert {send(route, RAW_BODIES[name]).status_code for route in VALID_BODIES} == {422}
+def test_malformed_json_gives_422(send_body, name):
+    assert {send_body(route, RAW_BODIES[name]).status_code for route in VALID_BODIES} == {422}
 
 
 @pytest.mark.parametrize("prefix", QUERY_PREFIXES)
 @settings(max_examples=60)
 @given(value=st.sampled_from(EDGE_VALUES) | texts | st.integers())
-def test_any_url_parameter_gives_no_500(send, prefix, value):
-    assert send(prefix + quote(str(value), errors="surrogatepass")).status_code < 500
+def test_any_url_parameter_gives_no_500(send_body, prefix, value):
+    assert send_body(prefix + quote(str(value), errors="surrogatepass")).status_code < 500
