@@ -108,3 +108,18 @@ describe.each([
     );
   });
 });
+
+test('schedules on an engine whose Intl has no time zone offsets, as Hermes may not', () => {
+  const dateTimeFormat = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation(() => {
+    throw new RangeError('Incorrect timeZone information provided');
+  });
+  // The module is loaded again, so that no formatter from an earlier test is cached.
+  jest.resetModules();
+
+  const schedule = jest
+    .requireActual('../notification-schedule')
+    .getNotificationSchedule([buildReminder()], new Set(), new Date('2027-01-10'));
+  dateTimeFormat.mockRestore();
+
+  expect(schedule).toHaveLength(1);
+});
