@@ -1,15 +1,19 @@
+import { removeInvisibleMarks } from '@/shared/utils/text';
+
 /** From 000 to the longest international number with Australia's 0011 exit code. */
 const DIALABLE_PATTERN = /^\+?\d{3,19}$/;
-/** Spaces, punctuation, dashes, and the direction marks that contact apps add to a copied number. */
-const SEPARATOR_PATTERN = /[\s().\-\u2010-\u2015\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
-/** The trunk prefix in "+61 (0)491 570 156", which is not dialled after a country code. */
-const TRUNK_PREFIX_PATTERN = /(\+\d{1,3}\s*)\(0\)/;
-const AUSTRALIAN_PREFIX_PATTERN = /^\+610?/;
+const SEPARATOR_PATTERN = /[\s().\-\u2010-\u2015]/g;
+/** The trunk prefix in "+44 (0)7700 900123" or "+61 0491 570 156", which is not dialled. */
+const TRUNK_PREFIX_PATTERN = /(\+\d{1,3})\s*\(0\)|(\+61)[\s(-]*0/;
+const AUSTRALIAN_PREFIX_PATTERN = /^\+61/;
 const MOBILE_OR_OVERSEAS_PATTERN = /^(04\d{8}|(\+|0011)\d+)$/;
 
 /** Returns `phone` as a dialler takes it: digits, with a leading "+" if it was typed. */
 export function getDialDigits(phone: string): string {
-  return phone.normalize('NFKC').replace(TRUNK_PREFIX_PATTERN, '$1').replace(SEPARATOR_PATTERN, '');
+  return removeInvisibleMarks(phone)
+    .normalize('NFKC')
+    .replace(TRUNK_PREFIX_PATTERN, '$1$2')
+    .replace(SEPARATOR_PATTERN, '');
 }
 
 /** True when `phone` is one dialable number. False for blank text. */

@@ -5,6 +5,9 @@ describe('parseEmailInput', () => {
     ['nan@example.com', null],
     ['  Nan@Example.COM\n', null],
     ['\u00a0nan@example.com\u00a0', null],
+    ['\u202anan@example.com\u202c', null],
+    ['nan@example.com\u200b', null],
+    ['mailto:nan@example.com', null],
     ['<nan@example.com>', null],
     ['Nan Smith <nan@example.com>', 'Nan Smith'],
     ['"Smith, Nan" <NAN@example.com>', 'Smith, Nan'],
@@ -12,6 +15,25 @@ describe('parseEmailInput', () => {
     ['奶奶 👵 <nan@example.com>', '奶奶 👵'],
   ])('reads %j as nan@example.com', (text, name) => {
     expect(parseEmailInput(text)).toEqual({ address: 'nan@example.com', name });
+  });
+
+  it.each(['my-farm.com.au', 'bücher.example', 'example.xn--p1ai'])(
+    'accepts the domain %s',
+    (domain) => {
+      expect(parseEmailInput(`nan@${domain}`)?.address).toBe(`nan@${domain}`);
+    },
+  );
+
+  it.each([
+    'example.com/',
+    'example.com!',
+    'example.com😀',
+    'exa_mple.com',
+    '-a.com',
+    'a.123',
+    '[1.2.3.4]',
+  ])('returns null for the undeliverable domain %s', (domain) => {
+    expect(parseEmailInput(`nan@${domain}`)).toBeNull();
   });
 
   it('keeps apostrophes and plus tags', () => {

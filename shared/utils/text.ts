@@ -11,3 +11,8 @@ export function truncateCodePoints(text: string, maxLength: number): string {
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
+
+/** Removes the zero-width spaces and direction marks that contact apps add to copied text. */
+export function removeInvisibleMarks(text: string): string {
+  return text.replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g, '');
+}
