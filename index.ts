@@ -9,6 +9,7 @@ import { createCommonServices } from '@/services/common-services';
 import { createNetInfoConnectivity } from '@/services/native/connectivity';
 import { contactPicker } from '@/services/native/contact-picker';
 import { createCrashReporter } from '@/services/native/crash-reporter';
+import { deleteExportFiles } from '@/services/native/export-files';
 import { nativeHaptics } from '@/services/native/haptics';
 import { imageSharer } from '@/services/native/image-sharer';
 import { nativeKeepAwake } from '@/services/native/keep-awake';
@@ -25,6 +26,7 @@ interface AppConfiguration {
 }
 
 void SplashScreen.preventAutoHideAsync();
+deleteExportFiles();
 
 const { apiUrl, bugsnag } = Constants.expoConfig?.extra as AppConfiguration;
 const commonServices = createCommonServices(apiUrl);

@@ -1,9 +1,11 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import { PDF_PAGE } from '@/shared/constants/pdf-page';
 import type { PdfExporter } from '@/shared/types/pdf-exporter';
+
+import { prepareExportFile } from './export-files';
 
 const { width, height, margin } = PDF_PAGE;
 
@@ -20,7 +22,7 @@ export const pdfExporter: PdfExporter = {
     });
 
     // expo-print names the file with a UUID, which the recipient would see.
-    const namedFile = new File(Paths.cache, `${baseName}.pdf`);
+    const namedFile = prepareExportFile(`${baseName}.pdf`);
     await new File(uri).move(namedFile, { overwrite: true });
     await shareAsync(namedFile.uri, {
       mimeType: 'application/pdf',

@@ -2,17 +2,36 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { View } from 'react-native';
 
+import { deleteExportFiles } from '../export-files';
 import { imageSharer } from '../image-sharer';
 import { pdfExporter } from '../pdf-exporter';
 
 const mockFiles = new Map<string, string>();
+const mockDirectories = new Set<string>();
 
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: class {
+  Directory: class {
     uri: string;
     constructor(...segments: string[]) {
       this.uri = segments.join('/');
+    }
+    get exists() {
+      return mockDirectories.has(this.uri);
+    }
+    create(options?: { idempotent: boolean }) {
+      if (this.exists && !options?.idempotent) throw new Error('Directory exists');
+      mockDirectories.add(this.uri);
+    }
+    delete() {
+      if (!mockDirectories.delete(this.uri)) throw new Error('Directory does not exist');
+      for (const uri of mockFiles.keys()) if (uri.startsWith(this.uri)) mockFiles.delete(uri);
+    }
+  },
+  File: class {
+    uri: string;
+    constructor(parent: string | { uri: string }, name?: string) {
+      this.uri = typeof parent === 'string' ? parent : `${parent.uri}/${name}`;
     }
     write(content: string, options: { encoding: string }) {
       mockFiles.set(this.uri, `${options.encoding}:${content}`);
@@ -35,6 +54,7 @@ jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'iVBORw0KGg
 
 beforeEach(() => {
   mockFiles.clear();
+  mockDirectories.clear();
   jest.clearAllMocks();
 });
 
@@ -55,7 +75,7 @@ describe('pdfExporter', () => {
     await pdfExporter.exportPdf({ html: '<p>Plan</p>', baseName: 'Plan' });
 
     expect(shareAsync).toHaveBeenCalledWith(
-      'file:///cache/Plan.pdf',
+      'file:///cache/exports/Plan.pdf',
       expect.objectContaining({ mimeType: 'application/pdf' }),
     );
   });
@@ -64,7 +84,7 @@ describe('pdfExporter', () => {
     await pdfExporter.exportPdf({ html: 'first', baseName: 'Plan' });
     await pdfExporter.exportPdf({ html: 'second', baseName: 'Plan' });
 
-    expect([...mockFiles]).toEqual([['file:///cache/Plan.pdf', 'second']]);
+    expect([...mockFiles]).toEqual([['file:///cache/exports/Plan.pdf', 'second']]);
   });
 });
 
@@ -72,11 +92,29 @@ describe('imageSharer', () => {
   test('writes the captured view to a PNG file and shares it', async () => {
     await imageSharer.shareView({} as View, { baseName: 'Card', text: 'Our plan' });
 
-    expect([...mockFiles]).toEqual([['file:///cache/Card.png', 'base64:iVBORw0KGgo=']]);
-    expect(shareAsync).toHaveBeenCalledWith('file:///cache/Card.png', {
+    expect([...mockFiles]).toEqual([['file:///cache/exports/Card.png', 'base64:iVBORw0KGgo=']]);
+    expect(shareAsync).toHaveBeenCalledWith('file:///cache/exports/Card.png', {
       mimeType: 'image/png',
       UTI: 'public.png',
       dialogTitle: 'Our plan',
     });
+  });
+});
+
+describe('deleteExportFiles', () => {
+  test('deletes the shared PDFs and cards', async () => {
+    await pdfExporter.exportPdf({ html: '<p>Plan</p>', baseName: 'Plan' });
+    await imageSharer.shareView({} as View, { baseName: 'Card', text: 'Our plan' });
+
+    deleteExportFiles();
+
+    expect(mockFiles.size).toBe(0);
+  });
+
+  test('does not throw when the file system fails', async () => {
+    await pdfExporter.exportPdf({ html: '<p>Plan</p>', baseName: 'Plan' });
+    jest.spyOn(mockDirectories, 'delete').mockReturnValueOnce(false);
+
+    expect(deleteExportFiles).not.toThrow();
   });
 });
