@@ -10,6 +10,8 @@ import { createEmailAddress, getEmails } from './support/inbox';
 import { fillRecipients } from './support/sharing';
 import { completeSignIn } from './support/sign-in';
 
+const PNG_WIDTH_OFFSET = 16;
+
 async function openPlanDetail(page: Page, plan = createReadyPlan()) {
   const id = randomUUID();
   await openApp(page, { path: `/plans/${id}`, plans: [{ id, plan }] });
@@ -90,7 +92,9 @@ test('acceptance 9: the status card has the name and status but no address', asy
   await expect(card).not.toContainText(/Example|Kinglake|VIC/);
 });
 
-test('a browser that cannot share files downloads the card as a PNG', async ({ page }) => {
+test('a browser that cannot share files downloads the card as a high-resolution PNG', async ({
+  page,
+}) => {
   await openPlanDetail(page, createReadyPlan({ name: '12 Example Rd' }));
   await page.getByRole('button', { name: 'Share status' }).click();
   const downloadEvent = page.waitForEvent('download');
@@ -99,7 +103,9 @@ test('a browser that cannot share files downloads the card as a PNG', async ({ p
 
   const download = await downloadEvent;
   expect(download.suggestedFilename()).toBe('Our bushfire plan.png');
-  expect(readFileSync(await download.path()).toString('latin1', 1, 4)).toBe('PNG');
+  const png = readFileSync(await download.path());
+  expect(png.toString('latin1', 1, 4)).toBe('PNG');
+  expect(png.readUInt32BE(PNG_WIDTH_OFFSET)).toBeGreaterThan(1000);
 });
 
 test('Export PDF prints the plan while offline', async ({ page }) => {
