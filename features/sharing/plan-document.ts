@@ -13,7 +13,7 @@ import {
   hasKitLabel,
   joinParts,
 } from '@/domain/plan-summary';
-import { getRegionState, type AustralianState, type Region } from '@/domain/regions';
+import { getWarningsState, type AustralianState, type Region } from '@/domain/regions';
 import { LABELS, NOTICES, STATES } from '@/shared/generated/reference';
 import { formatDayWithYear } from '@/shared/utils/dates';
 
@@ -98,7 +98,7 @@ function createWarningsRows(state: AustralianState | null): DocumentRow[] {
 
 /** The first page, which stands alone. `region` supplies the official site for a plan with no state. */
 export function createFridgeSections(plan: Plan, region: Region | null): DocumentSection[] {
-  const state = plan.property.state ?? (region && getRegionState(region));
+  const state = getWarningsState(plan.property.state, region);
   const { leaveWhen, transportPlan, backupShelter } = plan.trigger;
   return [
     createTitleSection(plan),

@@ -2,8 +2,7 @@ import { setIn, type FormikErrors } from 'formik';
 
 import { getEmailError, parseEmailInput } from '@/domain/email';
 import type { Recipient } from '@/domain/family-sends';
-import { LIMITS } from '@/shared/generated/reference';
-import { countCodePoints } from '@/shared/utils/text';
+import { getPersonNameError } from '@/domain/person-name';
 
 /** A recipient as typed. */
 export interface RecipientEntry extends Recipient {
@@ -26,7 +25,9 @@ export function isBlankEntry({ name, email }: Recipient): boolean {
 
 export function findEntryIndex(entries: RecipientEntry[], email: string): number {
   const address = parseEmailInput(email)?.address;
-  return address ? entries.findIndex((e) => parseEmailInput(e.email)?.address === address) : -1;
+  return address
+    ? entries.findIndex((entry) => parseEmailInput(entry.email)?.address === address)
+    : -1;
 }
 
 /** Fills the first blank entry, or appends. An address that is already listed is not added. */
@@ -37,19 +38,15 @@ export function addEntry(entries: RecipientEntry[], entry: RecipientEntry): Reci
   return entries.map((existing, index) => (index === blankIndex ? entry : existing));
 }
 
-function getNameError(name: string): string | undefined {
-  const maxLength = LIMITS.length.shortText;
-  const isTooLong = countCodePoints(name.trim()) > maxLength;
-  return isTooLong ? `Use ${maxLength} characters or fewer.` : undefined;
-}
-
 /** Blank entries are ignored, unless there is no other. */
 export function validateSendForm({ entries, senderName }: SendFormValues): SendFormErrors {
   const isFormBlank = entries.every(isBlankEntry);
-  const messages: Record<string, string | undefined> = { senderName: getNameError(senderName) };
+  const messages: Record<string, string | undefined> = {
+    senderName: getPersonNameError(senderName),
+  };
   entries.forEach((entry, index) => {
     if (isBlankEntry(entry) && !(isFormBlank && index === 0)) return;
-    messages[`entries.${index}.name`] = getNameError(entry.name);
+    messages[`entries.${index}.name`] = getPersonNameError(entry.name);
     messages[`entries.${index}.email`] = getEmailError(entry.email);
   });
   return Object.entries(messages).reduce<SendFormErrors>(

@@ -1,8 +1,9 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createTestPhone, launchApp, renderApp, type TestPhone } from '@/test/render-app';
+import { completeSignIn, pressButton } from '@/test/user-actions';
 
-import { completeSignIn, EMAIL, pressButton, signInOnOtherPhone } from './support';
+import { EMAIL, signInOnOtherPhone } from './support';
 
 async function renderSignedIn() {
   const phone = await renderApp({ path: '/account', email: EMAIL });
@@ -24,7 +25,7 @@ test('signing in takes the account’s region', async () => {
   const phone = await renderApp({ api, path: '/account' });
 
   await pressButton('Sign in or sign up');
-  await completeSignIn(phone);
+  await completeSignIn(phone.api, EMAIL);
 
   expect(await screen.findByRole('button', { name: /South Australia/ })).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createTestPhone, launchApp, renderApp } from '@/test/render-app';
+import { pasteText, pressButton } from '@/test/user-actions';
 
-import { EMAIL, pasteText, PLANS, pressButton } from './support';
+import { EMAIL, PLANS } from './support';
 
 describe('for a guest', () => {
   it('offers sign-in and no account actions', async () => {

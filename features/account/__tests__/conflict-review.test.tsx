@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { createReadyPlan } from '@/dev/sample-plans';
 import { createConflictCopy } from '@/domain/sync/conflict-copy';
 import { renderApp } from '@/test/render-app';
+import { pressButton } from '@/test/user-actions';
 
-import { EMAIL, PLAN_ID, PLANS, pressButton } from './support';
+import { EMAIL, PLAN_ID, PLANS } from './support';
 
 const COPY_ID = '22222222-2222-4222-8222-222222222222';
 const COPY_TRIGGER = 'The night before any Extreme day.';

@@ -1,8 +1,9 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { createTestPhone, launchApp, renderApp } from '@/test/render-app';
+import { completeSignIn, pressButton } from '@/test/user-actions';
 
-import { completeSignIn, EMAIL, PLANS, pressButton, signInOnOtherPhone } from './support';
+import { EMAIL, PLANS, signInOnOtherPhone } from './support';
 
 function renderDeletionScreen() {
   return renderApp({ path: '/account/delete', email: EMAIL, plans: PLANS });
@@ -57,7 +58,7 @@ describe('on this phone', () => {
     const phone = await renderApp({ path: '/account/delete', settings });
 
     await pressButton('Sign in to continue');
-    await completeSignIn(phone);
+    await completeSignIn(phone.api, EMAIL);
 
     expect(await screen.findByRole('button', { name: 'Delete account' })).toBeOnTheScreen();
   });
@@ -109,7 +110,7 @@ describe('on another phone', () => {
     await launchApp(phone.services);
 
     await pressButton(/Sign in again/);
-    await completeSignIn(phone);
+    await completeSignIn(phone.api, EMAIL);
 
     expect(await screen.findByText('Plans from your old account')).toBeOnTheScreen();
   });

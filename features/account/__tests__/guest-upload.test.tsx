@@ -3,12 +3,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createDraftPlan } from '@/dev/sample-plans';
 import { openDataLayer } from '@/services/data-layer';
 import { createTestPhone, launchApp, renderApp } from '@/test/render-app';
+import { completeSignIn, pressButton } from '@/test/user-actions';
 
-import { completeSignIn, EMAIL, getServerPlanNames, PLANS, pressButton } from './support';
+import { EMAIL, getServerPlanNames, PLANS } from './support';
 
 async function signInWithGuestPlan() {
   const phone = await renderApp({ path: '/sign-in', plans: PLANS });
-  await completeSignIn(phone);
+  await completeSignIn(phone.api, EMAIL);
   await screen.findByRole('heading', { name: 'Save 1 plan to your account?' });
   return phone;
 }
@@ -59,7 +60,8 @@ test('a plan that passes the account’s limit stays on the phone and says why',
   otherPhone.start();
   await otherPhone.sync.syncNow();
   otherPhone.stop();
-  await completeSignIn(await renderApp({ api, path: '/sign-in', plans: PLANS }));
+  await renderApp({ api, path: '/sign-in', plans: PLANS });
+  await completeSignIn(api, EMAIL);
 
   await pressButton('Save to my account');
   await pressButton(/Couldn’t sync/);

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createTestPhone, launchApp, renderApp } from '@/test/render-app';
+import { completeSignIn, openTab, pressButton } from '@/test/user-actions';
 
-import { completeSignIn, EMAIL, openTab, PLANS, pressButton, signInOnOtherPhone } from './support';
+import { EMAIL, PLANS, signInOnOtherPhone } from './support';
 
 async function renderExpiredSession() {
   const phone = await createTestPhone({ email: EMAIL, plans: PLANS });
@@ -31,7 +32,7 @@ describe('after a 401', () => {
     const phone = await renderExpiredSession();
 
     await pressButton(/Sign in again/);
-    await completeSignIn(phone);
+    await completeSignIn(phone.api, EMAIL);
 
     expect(await screen.findByText('Synced')).toBeOnTheScreen();
   });

@@ -1,12 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { mockBackButton } from '@/test/back-button';
 import { renderApp } from '@/test/render-app';
+import { completeSignIn, pasteText, pressButton, requestCode } from '@/test/user-actions';
 
-import { completeSignIn, EMAIL, pasteText, pressButton, requestCode } from './support';
+import { EMAIL } from './support';
 
 async function renderCodeStage() {
   const phone = await renderApp({ path: '/sign-in' });
-  await requestCode();
+  await requestCode(EMAIL);
   await screen.findByRole('heading', { name: 'Check your email' });
   return phone;
 }
@@ -38,7 +40,7 @@ describe('the email stage', () => {
     const phone = await renderApp({ path: '/sign-in' });
     act(() => phone.setOffline(true));
 
-    await requestCode();
+    await requestCode(EMAIL);
 
     expect(await screen.findByText(/Couldn’t reach Saltbush/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Email address')).toHaveDisplayValue(EMAIL);
@@ -47,11 +49,11 @@ describe('the email stage', () => {
   it('says how long to wait after too many codes', async () => {
     await renderApp({ path: '/sign-in' });
     for (let requestCount = 0; requestCount < 5; requestCount += 1) {
-      await requestCode();
+      await requestCode(EMAIL);
       await pressButton('Use a different email');
     }
 
-    await requestCode();
+    await requestCode(EMAIL);
 
     expect(await screen.findByText('Too many tries. Try again in 60 minutes.')).toBeOnTheScreen();
   });
@@ -73,9 +75,29 @@ describe('the code stage', () => {
     const phone = await renderApp({ path: '/account' });
     await pressButton('Sign in or sign up');
 
-    await completeSignIn(phone);
+    await completeSignIn(phone.api, EMAIL);
 
     expect(await screen.findByRole('button', { name: /nan@example.com/ })).toBeOnTheScreen();
+  });
+
+  it('returns to the address on Android’s back button', async () => {
+    const pressBackButton = mockBackButton();
+    await renderCodeStage();
+
+    await pressBackButton();
+
+    expect(await screen.findByLabelText('Email address')).toHaveDisplayValue(EMAIL);
+  });
+
+  it('closes only itself when an earlier sign-in screen is on the stack', async () => {
+    const { api } = await renderApp({ path: '/sign-in' });
+    await pressButton('How we use your details');
+    await pressButton('Delete an account');
+    await pressButton('Sign in to continue');
+
+    await completeSignIn(api, EMAIL);
+
+    expect(await screen.findByRole('button', { name: 'Delete account' })).toBeOnTheScreen();
   });
 
   it('offers the code from the system’s autofill', async () => {

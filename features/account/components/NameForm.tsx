@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
+import { getPersonNameError } from '@/domain/person-name';
 import { useSessionCommands } from '@/services/session';
 import { Button } from '@/shared/components/Button';
 import { TextField } from '@/shared/components/TextField';
-import { LIMITS } from '@/shared/generated/reference';
-import { countCodePoints } from '@/shared/utils/text';
 
 import { describeError } from '../error-messages';
 
@@ -21,7 +20,7 @@ export function NameForm({ initialName, onChange, onSaved }: NameFormProps): Rea
     mutationFn: useSessionCommands().updateAccount,
     onSuccess: onSaved,
   });
-  const isTooLong = countCodePoints(name.trim()) > LIMITS.length.shortText;
+  const nameError = getPersonNameError(name);
   const saveError = update.error ? describeError(update.error) : undefined;
 
   function handleChangeText(nextName: string): void {
@@ -30,7 +29,7 @@ export function NameForm({ initialName, onChange, onSaved }: NameFormProps): Rea
   }
 
   function saveName(): void {
-    if (!isTooLong) update.mutate({ displayName: name.trim() || null });
+    if (!nameError) update.mutate({ displayName: name.trim() || null });
   }
 
   return (
@@ -38,7 +37,7 @@ export function NameForm({ initialName, onChange, onSaved }: NameFormProps): Rea
       <TextField
         label="Name"
         value={name}
-        error={isTooLong ? `Use ${LIMITS.length.shortText} characters or fewer.` : saveError}
+        error={nameError ?? saveError}
         onChangeText={handleChangeText}
         onSubmitEditing={saveName}
         autoCapitalize="words"

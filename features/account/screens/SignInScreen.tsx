@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { useSession } from '@/services/session';
+import { useAndroidBack } from '@/shared/hooks/useAndroidBack';
 import { useGoBack } from '@/shared/hooks/useGoBack';
 
 import { CodeStage } from '../components/CodeStage';
@@ -9,14 +11,21 @@ import { EmailStage } from '../components/EmailStage';
 /** Closes itself once the session is signed in, which returns the user to what they were doing. */
 export function SignInScreen(): ReactElement {
   const { status, user } = useSession();
+  const isFocused = useIsFocused();
   const goBack = useGoBack();
   const closeScreen = useEffectEvent(goBack);
   const [email, setEmail] = useState(user?.email ?? '');
   const [stage, setStage] = useState<'email' | 'code'>('email');
 
+  // Going back closes the top screen, which an earlier sign-in screen on the stack must not do.
   useEffect(() => {
-    if (status === 'signedIn') closeScreen();
-  }, [status]);
+    if (isFocused && status === 'signedIn') closeScreen();
+  }, [isFocused, status]);
+
+  useAndroidBack(() => {
+    setStage('email');
+    return stage === 'code';
+  });
 
   function showCodeStage(nextEmail: string): void {
     setEmail(nextEmail);

@@ -2,13 +2,14 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createDefendPlan, createReadyPlan } from '@/dev/sample-plans';
 import { NOTICES } from '@/shared/generated/reference';
+import { mockAppState } from '@/test/app-state';
 import { createTestPhone, launchApp, renderApp } from '@/test/render-app';
+import { pressButton } from '@/test/user-actions';
 
 import {
   ACTION_PATH,
   getHeadingTexts,
   PLAN_ID,
-  pressButton,
   renderPlanAt,
   tickTask,
 } from './action-mode-support';
@@ -82,6 +83,25 @@ describe('guidance', () => {
     await pressButton('Close');
 
     await waitFor(() => expect(services.keepAwake.activeTags.size).toBe(0));
+  });
+
+  test('a wake lock that the system released is acquired again on foreground', async () => {
+    const setAppState = mockAppState();
+    const { services } = await renderPlanAt(ACTION_PATH);
+    services.keepAwake.activeTags.clear();
+
+    await setAppState('active');
+
+    expect(services.keepAwake.activeTags.size).toBe(1);
+  });
+
+  test('a call that is cancelled or fails gives the number to dial', async () => {
+    const { services } = await renderPlanAt(ACTION_PATH);
+    jest.spyOn(services.links, 'dialNumber').mockRejectedValue(new Error('Unable to open URL'));
+
+    await pressButton('Call 000');
+
+    expect(await screen.findByText(/call didn’t start.*000/)).toBeOnTheScreen();
   });
 });
 

@@ -2,8 +2,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createReadyPlan } from '@/dev/sample-plans';
 import { renderApp } from '@/test/render-app';
+import { pressButton } from '@/test/user-actions';
 
-import { getHeadingTexts, PLAN_ID, pressButton, renderPlanAt } from './action-mode-support';
+import { getHeadingTexts, PLAN_ID, renderPlanAt } from './action-mode-support';
 
 const SHELTER_PATH = `/shelter?planId=${PLAN_ID}`;
 const travellingPlan = createReadyPlan({

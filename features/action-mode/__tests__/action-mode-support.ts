@@ -12,10 +12,6 @@ export function renderPlanAt(path: string, plan: Plan = createReadyPlan()) {
   return renderApp({ path, plans: [{ id: PLAN_ID, plan }] });
 }
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 export async function tickTask(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('checkbox', { name }));
   await screen.findByRole('checkbox', { name, checked: true });

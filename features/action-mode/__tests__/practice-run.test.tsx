@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { PLAN_PATH, pressButton, renderPlanAt, tickTask } from './action-mode-support';
+import { mockBackButton } from '@/test/back-button';
+import { pressButton } from '@/test/user-actions';
+
+import { PLAN_PATH, renderPlanAt, tickTask } from './action-mode-support';
 
 async function startPractice() {
   const phone = await renderPlanAt(PLAN_PATH);
@@ -62,6 +65,16 @@ test('a practice that is closed after a tick is recorded', async () => {
   await tickTask('Medicines and scripts');
 
   await pressButton('Close');
+
+  expect(await screen.findByText('Last practised just now')).toBeOnTheScreen();
+});
+
+test('a practice that is left with Android’s back button after a tick is recorded', async () => {
+  const pressBackButton = mockBackButton();
+  await startPractice();
+  await tickTask('Medicines and scripts');
+
+  await pressBackButton();
 
   expect(await screen.findByText('Last practised just now')).toBeOnTheScreen();
 });

@@ -41,13 +41,11 @@ export function ActionModeScreen({
   const caption = storedPlan && describePlanPlace(storedPlan.plan);
   // The header has no room for the caption beside the practice marker, or in large text.
   const isCaptionInBody = useIsLargeText() || isPractice;
-  // Closing a practice run counts as finishing it, unless nothing was ticked.
-  const hasPractised = isPractice && ticks.tickedTaskIds.length > 0;
 
   return (
     <ActionFrame
       closeIcon="x"
-      onClose={hasPractised ? finishPractice : goBack}
+      onClose={goBack}
       isPractice={isPractice}
       caption={isCaptionInBody ? undefined : caption}
       onOpenShelter={openShelter}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { getRegionState, type AustralianState } from '@/domain/regions';
+import { getRegionState, getWarningsState, type AustralianState } from '@/domain/regions';
 import { useSettings } from '@/services/settings';
 import { Banner } from '@/shared/components/Banner';
 import { STATES } from '@/shared/generated/reference';
@@ -21,7 +21,7 @@ export function OfficialSiteBanner({
   const { region } = useSettings();
   const { openWebPage } = useLinks();
   const [isRegionSheetOpen, setIsRegionSheetOpen] = useState(false);
-  const linkState = state ?? (region && getRegionState(region));
+  const linkState = getWarningsState(state, region);
 
   function openSite(siteState: AustralianState): void {
     openWebPage(STATES[siteState].warningsSite.url);

@@ -16,9 +16,12 @@ export function useLinks(): LinkActions {
       links.openWebPage(url).catch(() => showErrorMessage(`Couldn’t open ${url}`));
     },
     callNumber(phone) {
+      // iOS also rejects when the user cancels its prompt, so the message must not blame the phone.
       links
         .dialNumber(getDialDigits(phone))
-        .catch(() => showErrorMessage(`This device can’t make calls. Dial ${phone} on a phone.`));
+        .catch(() =>
+          showErrorMessage(`The call didn’t start. You can dial ${phone} on any phone.`),
+        );
     },
   };
 }

@@ -1,13 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { mockBackButton } from '@/test/back-button';
 import { launchApp, renderApp } from '@/test/render-app';
+import { completeSignIn, pressButton } from '@/test/user-actions';
 
 function renderFirstLaunch() {
   return renderApp({ settings: { hasCompletedOnboarding: false, region: null } });
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function skipToDisclaimer() {
@@ -68,4 +66,32 @@ test('leaving sign-in without signing in returns to the disclaimer', async () =>
   await pressButton('Back');
 
   expect(await screen.findByRole('button', { name: 'Continue as a guest' })).toBeOnTheScreen();
+});
+
+test('signing in from the disclaimer ends onboarding', async () => {
+  const { api } = await renderFirstLaunch();
+  await skipToDisclaimer();
+
+  await pressButton('Sign in');
+  await completeSignIn(api, 'nan@example.com');
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test('a user who signed in before onboarding still has to confirm the disclaimer', async () => {
+  await renderApp({ email: 'nan@example.com', settings: { hasCompletedOnboarding: false } });
+
+  await skipToDisclaimer();
+
+  expect(await screen.findByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+});
+
+test('Android’s back button returns to the previous stage', async () => {
+  const pressBackButton = mockBackButton();
+  await renderFirstLaunch();
+  await skipToDisclaimer();
+
+  await pressBackButton();
+
+  expect(await screen.findByRole('heading', { name: 'Where do you live?' })).toBeOnTheScreen();
 });

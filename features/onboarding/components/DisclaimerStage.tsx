@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { OfficialSiteBanner } from '@/features/official-links';
 import { useSession } from '@/services/session';
@@ -17,18 +17,24 @@ export function DisclaimerStage({ onBack }: { onBack: () => void }): ReactElemen
   const updateSettings = useUpdateSettings();
   const isFocused = useIsFocused();
   const isSignedIn = useSession().status === 'signedIn';
+  // A link can open sign-in before onboarding, and that user has yet to read the disclaimer.
+  const [wasSignedInOnMount] = useState(isSignedIn);
+  const hasJustSignedIn = isFocused && isSignedIn && !wasSignedInOnMount;
 
-  // Returning from a successful sign-in ends onboarding; returning from a cancelled one does not.
+  function completeOnboarding(): void {
+    void updateSettings({ hasCompletedOnboarding: true });
+  }
+
+  const handleSignIn = useEffectEvent(completeOnboarding);
   useEffect(() => {
-    if (isFocused && isSignedIn) void updateSettings({ hasCompletedOnboarding: true });
-  }, [isFocused, isSignedIn, updateSettings]);
+    if (hasJustSignedIn) handleSignIn();
+  }, [hasJustSignedIn]);
 
-  const footer = (
+  const footer = wasSignedInOnMount ? (
+    <Button label="Continue" onPress={completeOnboarding} />
+  ) : (
     <>
-      <Button
-        label="Continue as a guest"
-        onPress={() => void updateSettings({ hasCompletedOnboarding: true })}
-      />
+      <Button label="Continue as a guest" onPress={completeOnboarding} />
       <Button label="Sign in" variant="secondary" onPress={() => navigation.navigate('SignIn')} />
     </>
   );

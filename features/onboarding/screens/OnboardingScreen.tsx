@@ -1,6 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { BackHandler } from 'react-native';
+
+import { useAndroidBack } from '@/shared/hooks/useAndroidBack';
 
 import { DisclaimerStage } from '../components/DisclaimerStage';
 import { IntroStage } from '../components/IntroStage';
@@ -15,13 +15,9 @@ export function OnboardingScreen(): ReactElement {
     setStage(stage === 'disclaimer' ? 'region' : 'intro');
   }
 
-  useFocusEffect(() => {
-    if (stage === 'intro') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      goBack();
-      return true;
-    });
-    return () => subscription.remove();
+  useAndroidBack(() => {
+    goBack();
+    return stage !== 'intro';
   });
 
   switch (stage) {

@@ -4,6 +4,7 @@ import { mockAppState } from '@/test/app-state';
 import { buildReminder } from '@/test/content-factories';
 import { launchApp } from '@/test/render-app';
 import { renderWithContent } from '@/test/render-with-content';
+import { pressButton } from '@/test/user-actions';
 
 const setAppState = mockAppState();
 
@@ -21,10 +22,6 @@ async function renderReminders(path = '/reminders') {
 
 function getGuttersCheckbox() {
   return screen.getByRole('checkbox', { name: /Clear the gutters/ });
-}
-
-function pressButton(name: string | RegExp) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 describe('the list', () => {

@@ -3,8 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import type { Plan } from '@/domain/plan';
 import { openDataLayer } from '@/services/data-layer';
 import { launchApp } from '@/test/render-app';
+import { pressButton } from '@/test/user-actions';
 
-import { getEmailedAddresses, pressButton, renderSendForm, sendTo } from './sharing-helpers';
+import { getEmailedAddresses, renderSendForm, sendTo } from './sharing-helpers';
 
 const OUTDATED_TITLE = 'Family’s copy is out of date';
 

@@ -2,13 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import { createDraftPlan } from '@/dev/sample-plans';
-import { createTestPhone, launchApp } from '@/test/render-app';
+import { createTestPhone, launchApp, renderApp } from '@/test/render-app';
+import { completeSignIn, pressButton } from '@/test/user-actions';
 
 import {
   createPlanSeed,
   getEmailedAddresses,
   getEmailField,
-  pressButton,
   renderSendForm,
   SENDER_EMAIL,
   sendTo,
@@ -166,6 +166,18 @@ describe('recipients', () => {
     expect(getEmailField(1)).toHaveDisplayValue('nan@exa');
   });
 
+  test('one account’s typing is not shown to another', async () => {
+    const plans = [createPlanSeed()];
+    const path = `/plans/${plans[0]!.id}/send`;
+    await renderApp({ path, plans, email: SENDER_EMAIL });
+    await act(async () => fireEvent.changeText(getEmailField(1), 'nan@exa'));
+
+    screen.unmount();
+    await renderApp({ path, plans, email: 'sam@example.com' });
+
+    expect(getEmailField(1)).toHaveDisplayValue('');
+  });
+
   test('an earlier recipient is added in one tap', async () => {
     const { services, planId } = await renderSendForm();
     await sendTo('Nan <nan@example.com>');
@@ -236,10 +248,7 @@ describe('without email', () => {
     fireEvent.changeText(getEmailField(1), 'nan@example.com');
 
     await pressButton('Sign in to send');
-    fireEvent.changeText(await screen.findByLabelText('Email address'), SENDER_EMAIL);
-    await pressButton('Email me a code');
-    const codeField = await screen.findByLabelText('8-digit code');
-    fireEvent.changeText(codeField, api.getSignInCode(SENDER_EMAIL));
+    await completeSignIn(api, SENDER_EMAIL);
     await pressButton('Not now');
     await screen.findByText('Sending also saves this plan to your account.');
     await pressButton('Send email');

@@ -2,8 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createReadyPlan } from '@/dev/sample-plans';
 import { renderApp } from '@/test/render-app';
+import { pressButton } from '@/test/user-actions';
 
-import { createPlanSeed, pressButton } from './sharing-helpers';
+import { createPlanSeed } from './sharing-helpers';
 
 function renderPlanDetail(plan = createReadyPlan()) {
   const seed = createPlanSeed(plan);

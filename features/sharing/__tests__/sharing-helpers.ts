@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { InMemoryApi } from '@/dev/in-memory-api';
 import { createReadyPlan } from '@/dev/sample-plans';
 import { renderApp } from '@/test/render-app';
+import { pressButton } from '@/test/user-actions';
 
 export const SENDER_EMAIL = 'alex@example.com';
 
@@ -17,10 +18,6 @@ export async function renderSendForm({ plan = createReadyPlan(), isGuest = false
   const email = isGuest ? undefined : SENDER_EMAIL;
   const phone = await renderApp({ path: `/plans/${seed.id}/send`, plans: [seed], email });
   return { ...phone, planId: seed.id };
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 export function getEmailField(personNumber: number) {

@@ -5,6 +5,7 @@ import { createStore } from 'zustand';
 import { parseRecipients } from '@/domain/family-sends';
 import { ApiError } from '@/services/api';
 import { useServices } from '@/services/services-context';
+import { useSession } from '@/services/session';
 import { showErrorMessage } from '@/shared/utils/messages';
 
 import {
@@ -19,7 +20,7 @@ import type { PlanSender } from './useSendPlan';
 export type SendForm = ReturnType<typeof useFormik<SendFormValues>>;
 type SendFormHelpers = FormikHelpers<SendFormValues>;
 
-/** The latest values by plan id, so that leaving the screen loses no typing. */
+/** The latest values by user and plan, so that leaving the screen loses no typing. */
 const draftStore = createStore<Record<string, SendFormValues | undefined>>(() => ({}));
 
 /** The server is stricter about addresses, and indexes its errors by parsed recipient. */
@@ -33,6 +34,7 @@ function showServerErrors(error: Error, entries: RecipientEntry[], helpers: Send
 
 export function useSendForm(planId: string, sender: PlanSender, onSent: () => void): SendForm {
   const { generateId } = useServices();
+  const draftKey = `${useSession().user?.id ?? 'guest'}:${planId}`;
 
   function createValues(entries: RecipientEntry[]): SendFormValues {
     const blankEntry = { ...BLANK_RECIPIENT, key: generateId() };
@@ -41,7 +43,7 @@ export function useSendForm(planId: string, sender: PlanSender, onSent: () => vo
 
   /** Keeps whatever was typed while the request was in flight. */
   function removeSentEntries(sentEntries: RecipientEntry[], helpers: SendFormHelpers): void {
-    const currentEntries = draftStore.getState()[planId]?.entries ?? [];
+    const currentEntries = draftStore.getState()[draftKey]?.entries ?? [];
     const unsentEntries = currentEntries.filter((entry) => !sentEntries.includes(entry));
     helpers.resetForm({ values: createValues(unsentEntries) });
   }
@@ -60,12 +62,12 @@ export function useSendForm(planId: string, sender: PlanSender, onSent: () => vo
   }
 
   const form = useFormik({
-    initialValues: draftStore.getState()[planId] ?? createValues([]),
+    initialValues: draftStore.getState()[draftKey] ?? createValues([]),
     validate: validateSendForm,
     onSubmit: handleSubmit,
   });
 
-  useEffect(() => draftStore.setState({ [planId]: form.values }), [planId, form.values]);
+  useEffect(() => draftStore.setState({ [draftKey]: form.values }), [draftKey, form.values]);
 
   async function submitForm(): Promise<void> {
     // The field with the error may be scrolled out of view.

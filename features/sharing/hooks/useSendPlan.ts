@@ -20,7 +20,7 @@ import { getSendsQueryKey } from './useFamilySends';
 const UPLOAD_FAILED_MESSAGE =
   'Nothing was sent, because this plan’s latest changes haven’t reached your account yet.';
 
-export type SendCommand =
+type SendCommand =
   | { type: 'send'; recipients: Recipient[]; senderName?: string }
   | { type: 'retry'; sendId: string };
 
