@@ -3,7 +3,7 @@ import type { User } from './session';
 /** The settings that follow the account from device to device. */
 export type AccountSettings = Pick<User, 'region' | 'pushEnabled'>;
 
-export interface SettingsMerge {
+interface SettingsMerge {
   /** The account's changes, to apply to this device. */
   localPatch: Partial<AccountSettings>;
   /** This device's changes, to send to the account. */

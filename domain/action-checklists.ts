@@ -3,7 +3,7 @@ import { formatCount } from '@/shared/utils/text';
 import type { Household, Plan } from './plan';
 import { hasKitLabel } from './plan-summary';
 
-export interface ChecklistTask {
+interface ChecklistTask {
   /** Stable across plan edits, because ticks are stored under it. */
   id: string;
   label: string;

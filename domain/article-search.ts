@@ -1,7 +1,7 @@
 import type { Article } from './articles';
 
 type SearchableText = Pick<Article, 'title' | 'summary' | 'body'>;
-type TermMatcher = (normalizedText: string) => boolean;
+type TermMatcher = (normalisedText: string) => boolean;
 
 const FIELD_WEIGHTS = [
   ['title', 10],
@@ -21,22 +21,22 @@ const WORD = /[\p{L}\p{N}]+/gu;
 /** Each article is normalised once, by the first search, and not on every keystroke. */
 const searchableTextCache = new WeakMap<Article, SearchableText>();
 
-function normalizeText(text: string): string {
+function normaliseText(text: string): string {
   return text.toLowerCase().normalize('NFD').replace(ACCENTS_AND_APOSTROPHES, '');
 }
 
 function getSearchableText(article: Article): SearchableText {
   const text = searchableTextCache.get(article) ?? {
-    title: normalizeText(article.title),
-    summary: normalizeText(article.summary),
-    body: normalizeText(article.body.replace(MARKDOWN_LINK_TARGET, ']')),
+    title: normaliseText(article.title),
+    summary: normaliseText(article.summary),
+    body: normaliseText(article.body.replace(MARKDOWN_LINK_TARGET, ']')),
   };
   searchableTextCache.set(article, text);
   return text;
 }
 
 function parseSearchTerms(query: string): string[] {
-  const words: string[] = normalizeText(query).match(WORD) ?? [];
+  const words: string[] = normaliseText(query).match(WORD) ?? [];
   const subjectWords = words.filter((word) => !STOP_WORDS.has(word));
   // Terms match as prefixes, so the singular also finds the plural.
   return (subjectWords.length > 0 ? subjectWords : words).map((word) =>

@@ -4,7 +4,7 @@ import { getNamedDestinations, type Plan, type WizardStep } from './plan';
 import type { StepSection } from './progress';
 import { classifyTrigger, isCatastrophicOnly, type TriggerTiming } from './trigger-check';
 
-export interface PlanAdvice {
+interface PlanAdvice {
   id: string;
   step: WizardStep;
   section?: StepSection;

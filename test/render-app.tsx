@@ -23,7 +23,7 @@ import type { AppServices } from '@/services/app-services';
 
 import { openSqlJsDatabase } from './sql-js-database';
 
-export const TEST_TIME = '2027-01-10T00:00:00.000Z';
+const TEST_TIME = '2027-01-10T00:00:00.000Z';
 
 interface TestPhoneOptions extends Seed {
   time?: string;

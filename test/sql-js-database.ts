@@ -2,7 +2,7 @@ import initSqlJs from 'sql.js';
 
 import type { Database, SqlValue } from '@/shared/types/database';
 
-export interface SqlJsDatabase extends Database {
+interface SqlJsDatabase extends Database {
   /** Returns the database as the bytes of an SQLite file. */
   exportFile(): Uint8Array;
 }

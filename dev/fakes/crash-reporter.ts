@@ -1,6 +1,6 @@
 import type { CrashReporter, ErrorSource } from '@/shared/types/crash-reporter';
 
-export interface FakeCrashReporter extends CrashReporter {
+interface FakeCrashReporter extends CrashReporter {
   isEnabled: boolean;
   /** Every `reportError` call, also those made while disabled. */
   readonly reports: { error: unknown; source: ErrorSource }[];

@@ -1,6 +1,6 @@
 import type { ImageShareOptions, ImageSharer } from '@/shared/types/image-sharer';
 
-export interface FakeImageSharer extends ImageSharer {
+interface FakeImageSharer extends ImageSharer {
   sharedImages: ImageShareOptions[];
 }
 

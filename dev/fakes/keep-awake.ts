@@ -1,6 +1,6 @@
 import type { KeepAwakeGateway } from '@/shared/types/keep-awake';
 
-export interface FakeKeepAwake extends KeepAwakeGateway {
+interface FakeKeepAwake extends KeepAwakeGateway {
   activeTags: Set<string>;
 }
 

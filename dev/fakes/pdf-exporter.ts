@@ -1,6 +1,6 @@
 import type { PdfDocument, PdfExporter } from '@/shared/types/pdf-exporter';
 
-export interface FakePdfExporter extends PdfExporter {
+interface FakePdfExporter extends PdfExporter {
   exportedDocuments: PdfDocument[];
 }
 

@@ -1,6 +1,6 @@
 import type { TokenStore } from '@/shared/types/token-store';
 
-export interface FakeTokenStore extends TokenStore {
+interface FakeTokenStore extends TokenStore {
   token: string | null;
 }
 

@@ -1,6 +1,6 @@
 import { HttpError } from './errors';
 
-export interface RateLimit {
+interface RateLimit {
   maxCount: number;
   windowMs: number;
 }

@@ -27,7 +27,7 @@ export interface ApiResponse {
   headers?: Record<string, string>;
 }
 
-export interface RouteRequest extends ApiRequest {
+interface RouteRequest extends ApiRequest {
   /** The value of the route's `:id` segment. */
   id: string;
 }

@@ -10,7 +10,7 @@ interface Socket {
   account: Account | null;
 }
 
-export interface SocketServer {
+interface SocketServer {
   createLiveUpdates(switches: Switches): LiveUpdates;
   emitEvent(name: LiveEventName, account?: Account): void;
   /** Connects or disconnects each socket to match its token and its offline switch. */

@@ -14,7 +14,7 @@ import { writeSeed } from '../seed';
 import { createInMemoryNetwork, createServerNetwork, type Network } from './network';
 import type { PreviewOptions } from './preview-options';
 
-export interface PreviewServices extends AppServices {
+interface PreviewServices extends AppServices {
   clock: FakeClock;
   connectivity: FakeConnectivity;
   contactPicker: FakeContactPicker;

@@ -11,7 +11,7 @@ export interface OpenAppOptions extends Seed, Partial<Pick<PreviewOptions, 'api'
   origin?: string;
 }
 
-export const ONBOARDED_SETTINGS: Partial<Settings> = {
+const ONBOARDED_SETTINGS: Partial<Settings> = {
   hasCompletedOnboarding: true,
   region: 'VIC',
 };

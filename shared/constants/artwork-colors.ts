@@ -1,7 +1,7 @@
 import type { ColorScheme } from './colors';
 
 /** Foliage colours, from shadow to highlight. */
-export type Foliage = readonly [string, string, string];
+type Foliage = readonly [string, string, string];
 
 const LIGHT_ARTWORK = {
   skyTop: '#CFE4E6',

@@ -7,7 +7,7 @@ export const FONT_FAMILIES = {
 
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
-export interface TypeStyle {
+interface TypeStyle {
   weight: FontWeight;
   fontSize: number;
   lineHeight: number;

@@ -5,7 +5,7 @@ export interface SmsDraft {
 }
 
 /** Android never reports whether a message was sent, so `opened` claims only the composer. */
-export type SmsComposeResult = 'opened' | 'unavailable';
+type SmsComposeResult = 'opened' | 'unavailable';
 
 export interface SmsGateway {
   /** Opens the system composer with `draft` filled in. The user sends the message. */

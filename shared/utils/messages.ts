@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { showMessage as showFlashMessage, type MessageOptions } from 'react-native-flash-message';
 
-export interface MessageAction {
+interface MessageAction {
   label: string;
   onPress: () => void;
 }

@@ -12,7 +12,7 @@ export interface HeldRequest {
   fail(): void;
 }
 
-export interface ManualNetwork {
+interface ManualNetwork {
   adapter: AxiosAdapter;
   /** The summary of every request, held or not. */
   requestLog: string[];
