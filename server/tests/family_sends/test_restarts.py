@@ -89,7 +89,7 @@ def test_redis_restart_loses_no_email(
 
 
 def test_worker_restart_loses_no_email(
-    send_to, wait_for_recovery, private_settings, inbox, execute_sql
+    send_plan_to, wait_for_recovery, private_settings, inbox, execute_sql
 ):
     send_plan_to(NAN, SAM)
     with open_unresponsive_port() as smtp_port:
