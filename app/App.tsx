@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Suspense, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -10,7 +10,7 @@ import type { AppServices } from '@/services/app-services';
 import { DataProvider } from '@/services/data-provider';
 import { createQueryClient } from '@/services/query-client';
 import { ServicesContext, useServices } from '@/services/services-context';
-import { useSettings } from '@/services/settings';
+import { useAreSettingsLoaded, useSettings } from '@/services/settings';
 import { HapticsContext } from '@/shared/hooks/useHaptics';
 import { TextScaleContext } from '@/shared/hooks/useTextStyle';
 
@@ -21,7 +21,6 @@ import { useAppFonts } from './useAppFonts';
 
 export function App({ services }: { services: AppServices }): ReactElement {
   const [queryClient] = useState(createQueryClient);
-  const areFontsSettled = useAppFonts();
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -30,9 +29,7 @@ export function App({ services }: { services: AppServices }): ReactElement {
             <HapticsContext value={services.haptics}>
               <TextScaleContext value={services.textScale ?? 1}>
                 <QueryClientProvider client={queryClient}>
-                  <Suspense>
-                    <AppContent areFontsSettled={areFontsSettled} />
-                  </Suspense>
+                  <AppLoader />
                 </QueryClientProvider>
               </TextScaleContext>
             </HapticsContext>
@@ -41,6 +38,12 @@ export function App({ services }: { services: AppServices }): ReactElement {
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
+}
+
+function AppLoader(): ReactElement | null {
+  const areFontsSettled = useAppFonts();
+  const areSettingsLoaded = useAreSettingsLoaded();
+  return areSettingsLoaded ? <AppContent areFontsSettled={areFontsSettled} /> : null;
 }
 
 /** The database opens while the fonts load; the first screen waits for both. */

@@ -1,4 +1,4 @@
-import { useQueryClient, useSuspenseQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { loadSettings, saveSettings, type Settings } from '@/repositories/settings-repository';
 import { showErrorMessage } from '@/shared/utils/messages';
@@ -9,14 +9,24 @@ export type { Appearance, Settings } from '@/repositories/settings-repository';
 
 const SETTINGS_QUERY_KEY = ['settings'];
 
-/** Suspends once, at start-up, and is synchronous afterwards. */
-export function useSettings(): Settings {
+function useSettingsQuery(): UseQueryResult<Settings> {
   const { keyValueStore } = useServices();
-  return useSuspenseQuery({
+  return useQuery({
     queryKey: SETTINGS_QUERY_KEY,
     queryFn: () => loadSettings(keyValueStore),
     staleTime: Infinity,
-  }).data;
+  });
+}
+
+/** `App` waits on this and not on Suspense, which delays the commit after a fallback by 300 ms. */
+export function useAreSettingsLoaded(): boolean {
+  return useSettingsQuery().isSuccess;
+}
+
+export function useSettings(): Settings {
+  const { data: settings } = useSettingsQuery();
+  if (settings === undefined) throw new Error('Settings were read before they were loaded.');
+  return settings;
 }
 
 /** The change applies at once. A failed save is shown to the user and does not reject. */
