@@ -1,7 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
 import FlashMessage, { hideMessage } from 'react-native-flash-message';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -14,11 +13,11 @@ import type { AppMessage } from '../utils/messages';
 
 /** Clears the tab bar or a screen's footer, so that a message never covers the primary action. */
 const BOTTOM_OFFSET = 88;
+const FADE_DURATION_MS = 160;
 
 /** Displays what `showMessage` and `showErrorMessage` send. */
 export function MessageHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   // Large text makes footers taller than the offset.
   const edge = useIsLargeText()
     ? { top: insets.top + SPACING.sm }
@@ -27,8 +26,8 @@ export function MessageHost(): ReactElement {
     <FlashMessage
       position={{ ...edge, left: 0, right: 0 }}
       autoHide={false}
-      animated={!isMotionReduced}
-      animationDuration={160}
+      // The library's exit animation ends by clearing any message that arrived during it.
+      animated={false}
       MessageComponent={MessageCard}
     />
   );
@@ -45,7 +44,7 @@ function MessageCard({ message }: { message: AppMessage }): ReactElement {
   }, [message]);
 
   return (
-    <View role="alert" style={styles.card}>
+    <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} role="alert" style={styles.card}>
       <Icon name={message.type === 'danger' ? 'alert-circle' : 'check'} color="background" />
       <AppText weight="medium" color="background" style={styles.text}>
         {message.message}
@@ -67,7 +66,7 @@ function MessageCard({ message }: { message: AppMessage }): ReactElement {
           <Icon name="x" color="background" />
         </PressableFade>
       )}
-    </View>
+    </Animated.View>
   );
 }
 

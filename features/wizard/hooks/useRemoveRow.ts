@@ -1,7 +1,7 @@
 import { getIn, setIn } from 'formik';
 
 import type { PlanAnswers } from '@/domain/plan-answers';
-import { showMessage } from '@/shared/utils/messages';
+import { showErrorMessage, showMessage } from '@/shared/utils/messages';
 
 import { useDraftStore } from './useDraft';
 
@@ -28,6 +28,7 @@ export function useRemoveRow({
   function insertRow(index: number, row: unknown): void {
     const rows = getRows();
     if (rows.length < maxCount) setRows([...rows.slice(0, index), row, ...rows.slice(index)]);
+    else showErrorMessage(`Couldn’t put it back. This list holds up to ${maxCount}.`);
   }
 
   return (index) => {
