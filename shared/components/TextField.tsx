@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { AccessibilityInfo, Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -35,6 +35,11 @@ export function TextField({
   // A line height shifts the text of a single-line input off centre on iOS.
   const { fontFamily, fontSize } = useTextStyle('body');
   const [isFocused, setIsFocused] = useState(false);
+
+  // iOS has no live regions, so VoiceOver needs an announcement of `error`.
+  useEffect(() => {
+    if (error && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
 
   return (
     <View style={styles.field}>
