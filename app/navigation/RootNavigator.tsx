@@ -18,6 +18,7 @@ import { SendToFamilyScreen, ShareStatusScreen } from '@/features/sharing';
 import { PlanReadyScreen, WizardScreen } from '@/features/wizard';
 import { useServices } from '@/services/services-context';
 import { useSettings } from '@/services/settings';
+import { AfterFirstPaint } from '@/shared/components/AfterFirstPaint';
 import { SheetHost } from '@/shared/components/SheetHost';
 import { useTheme } from '@/shared/hooks/useTheme';
 import type { RootStackParamList } from '@/shared/types/navigation';
@@ -71,7 +72,9 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
           <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
         </Stack.Navigator>
-        <AccountPrompts />
+        <AfterFirstPaint>
+          <AccountPrompts />
+        </AfterFirstPaint>
       </SheetHost>
     </NavigationContainer>
   );

@@ -6,6 +6,7 @@ import { HomeScreen } from '@/features/home';
 import { LearnScreen } from '@/features/learn';
 import { ReminderNotifications, RemindersScreen } from '@/features/reminders';
 import { useContentUpdates } from '@/services/content';
+import { AfterFirstPaint } from '@/shared/components/AfterFirstPaint';
 import type { TabParamList } from '@/shared/types/navigation';
 
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
@@ -13,8 +14,12 @@ import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
-export function TabNavigator(): ReactElement {
+function BackgroundTasks(): ReactElement {
   useContentUpdates();
+  return <ReminderNotifications />;
+}
+
+export function TabNavigator(): ReactElement {
   return (
     <>
       <Tabs.Navigator
@@ -27,7 +32,9 @@ export function TabNavigator(): ReactElement {
         <Tabs.Screen name="Learn" getComponent={() => LearnScreen} />
         <Tabs.Screen name="Account" getComponent={() => AccountScreen} />
       </Tabs.Navigator>
-      <ReminderNotifications />
+      <AfterFirstPaint>
+        <BackgroundTasks />
+      </AfterFirstPaint>
     </>
   );
 }

@@ -25,12 +25,10 @@ const VARIANTS = {
 
 const DISABLED_COLORS: ButtonColors = { content: 'textSecondary', fill: 'surfaceMuted' };
 
-export type ButtonVariant = keyof typeof VARIANTS;
-
 interface ButtonProps {
   label: string;
   onPress: () => void;
-  variant?: ButtonVariant;
+  variant?: keyof typeof VARIANTS;
   size?: 'small' | 'medium' | 'large';
   icon?: IconName;
   trailingIcon?: IconName;

@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
-import { SPACING } from '../constants/layout';
+import { MIN_TARGET_SIZE, SPACING } from '../constants/layout';
 import { useGoBack } from '../hooks/useGoBack';
 
+const DEFAULT_BACK_LABELS = { 'arrow-left': 'Back', x: 'Close' };
+
 interface ScreenHeaderProps {
-  icon?: 'arrow-left' | 'x';
+  icon?: keyof typeof DEFAULT_BACK_LABELS;
   backLabel?: string;
   /** Replaces the default action, which closes the screen. */
   onBack?: () => void;
@@ -18,7 +20,7 @@ interface ScreenHeaderProps {
 /** The bar at the top of a stack screen, for `Screen`'s `header`. */
 export function ScreenHeader({
   icon = 'arrow-left',
-  backLabel = icon === 'x' ? 'Close' : 'Back',
+  backLabel,
   onBack,
   caption,
   trailing,
@@ -26,7 +28,11 @@ export function ScreenHeader({
   const goBack = useGoBack();
   return (
     <View style={styles.header}>
-      <IconButton icon={icon} label={backLabel} onPress={onBack ?? goBack} />
+      <IconButton
+        icon={icon}
+        label={backLabel ?? DEFAULT_BACK_LABELS[icon]}
+        onPress={onBack ?? goBack}
+      />
       <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.caption}>
         {caption}
       </AppText>
@@ -44,5 +50,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   caption: { flex: 1, textAlign: 'center' },
-  trailing: { minWidth: 44, alignItems: 'flex-end' },
+  trailing: { minWidth: MIN_TARGET_SIZE, alignItems: 'flex-end' },
 });

@@ -9,6 +9,7 @@ import { SessionBanner } from '@/features/account';
 import { NextReminder } from '@/features/reminders';
 import { PlanLimitError, useIsAtPlanLimit, usePlans } from '@/services/plans';
 import { useNow } from '@/services/useNow';
+import { AfterFirstPaint } from '@/shared/components/AfterFirstPaint';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -78,7 +79,11 @@ export function HomeScreen(): ReactElement {
             </Card>
           </View>
         }
-        ListFooterComponent={<NextReminder />}
+        ListFooterComponent={
+          <AfterFirstPaint>
+            <NextReminder />
+          </AfterFirstPaint>
+        }
       />
       {scrollPosition !== 'top' && <PinnedBar hasToolbar={scrollPosition === 'pastToolbar'} />}
     </Screen>

@@ -9,8 +9,11 @@ const PLAN_ID = '11111111-1111-4111-8111-111111111111';
 const PLAN_PATH = `/plans/${PLAN_ID}`;
 const readyPlan = createReadyPlan();
 
-function renderPlan(plan: Plan = readyPlan, otherPlans: { plan: Plan }[] = []) {
-  return renderApp({ path: PLAN_PATH, plans: [{ id: PLAN_ID, plan }, ...otherPlans] });
+async function renderPlan(plan: Plan = readyPlan, otherPlans: { plan: Plan }[] = []) {
+  const phone = await renderApp({ path: PLAN_PATH, plans: [{ id: PLAN_ID, plan }, ...otherPlans] });
+  // The lower sections mount after the first paint.
+  await screen.findByRole('heading', { name: 'Name and scenario' });
+  return phone;
 }
 
 async function pressButton(name: string | RegExp) {

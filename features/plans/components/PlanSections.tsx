@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getEffectiveDecision } from '@/domain/eligibility';
+import { AfterFirstPaint } from '@/shared/components/AfterFirstPaint';
 import { SPACING } from '@/shared/constants/layout';
 
 import {
@@ -33,14 +34,16 @@ export function PlanSections({
       <TriggerCard {...sectionProps} />
       <DestinationsCard {...sectionProps} />
       <KitCard {...sectionProps} onToggleKitItem={onToggleKitItem} />
-      <ContactsCard {...sectionProps} />
-      <BackupShelterCard {...sectionProps} />
-      {children}
-      <HouseholdCard {...sectionProps} />
-      <PropertyCard {...sectionProps} />
-      <AssessmentCard {...sectionProps} />
-      {!isDefending && <DecisionCard {...sectionProps} />}
-      <ScenarioCard {...sectionProps} />
+      <AfterFirstPaint>
+        <ContactsCard {...sectionProps} />
+        <BackupShelterCard {...sectionProps} />
+        {children}
+        <HouseholdCard {...sectionProps} />
+        <PropertyCard {...sectionProps} />
+        <AssessmentCard {...sectionProps} />
+        {!isDefending && <DecisionCard {...sectionProps} />}
+        <ScenarioCard {...sectionProps} />
+      </AfterFirstPaint>
     </View>
   );
 }

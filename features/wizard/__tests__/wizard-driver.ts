@@ -13,6 +13,13 @@ export function renderWizard(plan: Plan, step: number) {
   });
 }
 
+/** Also waits for the sections that mount after the first paint. */
+export async function renderTriggersStep(plan: Plan) {
+  const phone = await renderWizard(plan, 6);
+  await screen.findByText('Who will you call?');
+  return phone;
+}
+
 export async function pressControl(role: 'button' | 'radio' | 'checkbox', name: string | RegExp) {
   await userEvent.press(await screen.findByRole(role, { name }));
 }

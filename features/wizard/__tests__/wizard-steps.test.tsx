@@ -9,7 +9,7 @@ import {
 import { createEmptyPlan } from '@/domain/plan';
 import { renderApp } from '@/test/render-app';
 
-import { expectStoredPlan, pressControl, renderWizard } from './wizard-driver';
+import { expectStoredPlan, pressControl, renderTriggersStep, renderWizard } from './wizard-driver';
 
 const emptyPlan = createEmptyPlan(new Date(0));
 
@@ -129,12 +129,12 @@ describe('decision step', () => {
 
 describe('triggers step', () => {
   it('starts the kit from the list for this household', async () => {
-    await renderWizard(createDraftPlan(), 6);
+    await renderTriggersStep(createDraftPlan());
     expect(screen.getByRole('checkbox', { name: 'Pet leads or carriers' })).not.toBeChecked();
   });
 
   it('undoes a preset that replaced the user’s own words', async () => {
-    await renderWizard(createDraftPlan(), 6);
+    await renderTriggersStep(createDraftPlan());
     fireEvent.changeText(screen.getByLabelText('We leave when'), 'Total Fire Ban days');
     await pressControl('radio', 'Early on an Extreme day');
     await pressControl('button', 'Undo');
@@ -142,15 +142,23 @@ describe('triggers step', () => {
   });
 
   it('undoes the removal of a destination', async () => {
-    await renderWizard(createReadyPlan(), 6);
+    await renderTriggersStep(createReadyPlan());
     await pressControl('button', 'Remove place 1');
     expect(screen.getByLabelText('Place to go 1')).toHaveDisplayValue('Eltham Library');
     await pressControl('button', 'Undo');
     expect(screen.getByLabelText('Place to go 1')).toHaveDisplayValue('Nan’s place, Preston');
   });
 
+  it('says why a removal cannot be undone once the list is full again', async () => {
+    await renderTriggersStep(createLargestPlan());
+    await pressControl('button', 'Remove place 1');
+    await pressControl('button', 'Add another place');
+    await pressControl('button', 'Undo');
+    expect(await screen.findByText(/Couldn’t put it back/)).toBeOnTheScreen();
+  });
+
   it('renumbers the destinations when another becomes the first choice', async () => {
-    const phone = await renderWizard(createReadyPlan(), 6);
+    const phone = await renderTriggersStep(createReadyPlan());
     await pressControl('button', 'Make place 2 the first choice');
     await expectStoredPlan(phone, {
       destinations: [{ name: 'Eltham Library', order: 1 }, { order: 2 }],
@@ -159,7 +167,7 @@ describe('triggers step', () => {
 
   it('saves a new kit item before Done is pressed', async () => {
     const plan = createReadyPlan();
-    const phone = await renderWizard(plan, 6);
+    const phone = await renderTriggersStep(plan);
     await pressControl('button', 'Add an item');
     fireEvent.changeText(screen.getByLabelText('Kit item'), 'Glasses');
     await expectStoredPlan(phone, {
@@ -168,14 +176,14 @@ describe('triggers step', () => {
   });
 
   it('drops a new kit item that is left blank', async () => {
-    await renderWizard(createReadyPlan(), 6);
+    await renderTriggersStep(createReadyPlan());
     await pressControl('button', 'Add an item');
     await pressControl('button', 'Done');
     expect(screen.queryByLabelText('Kit item')).toBeNull();
   });
 
   it('reports an invalid phone number on Next, not while it is typed', async () => {
-    await renderWizard(createReadyPlan(), 6);
+    await renderTriggersStep(createReadyPlan());
     fireEvent.changeText(screen.getByLabelText('Phone of contact 1'), '04');
     await act(() => jest.advanceTimersByTimeAsync(1_000));
     expect(screen.queryByText(/Enter one phone number/)).toBeNull();
@@ -184,7 +192,7 @@ describe('triggers step', () => {
   });
 
   it('offers no more rows when every list is full', async () => {
-    await renderWizard(createLargestPlan(), 6);
+    await renderTriggersStep(createLargestPlan());
     expect(screen.queryAllByText(/^Add /)).toEqual([]);
   });
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { usePlan } from '@/services/plans';
@@ -13,8 +13,9 @@ export function useDraftSync(): void {
   const navigation = useNavigation<RootScreenProps<'Wizard'>['navigation']>();
   const { save, receivePlan } = useDraftActions();
   const planId = useDraft((state) => state.planId) ?? undefined;
-  const step = useDraft((state) => state.step);
-  const section = useDraft((state) => state.section);
+  // Deferred, because `setParams` re-renders the navigator and would delay the new step's paint.
+  const step = useDeferredValue(useDraft((state) => state.step));
+  const section = useDeferredValue(useDraft((state) => state.section));
   const isUnsaved = useDraft(hasUnsavedInput);
   const plan = usePlan(planId)?.plan;
 

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { WizardStep } from '@/domain/plan';
 import { getMissingRequirements, type StepSection } from '@/domain/progress';
 import { PlanCheck, PlanSections } from '@/features/plans';
+import { AfterFirstPaint } from '@/shared/components/AfterFirstPaint';
 import { Banner } from '@/shared/components/Banner';
 import { RowGroup } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
@@ -55,7 +56,9 @@ export function ReviewStep(): ReactElement {
         />
       )}
       <PlanSections plan={plan} onEditStep={editStep} />
-      <PlanCheck plan={plan} onEditStep={editStep} />
+      <AfterFirstPaint>
+        <PlanCheck plan={plan} onEditStep={editStep} />
+      </AfterFirstPaint>
       <Sheet
         isOpen={isSheetOpen && !isComplete}
         onClose={() => setIsSheetOpen(false)}

@@ -1,9 +1,10 @@
-import { useDeferredValue, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { getShelterPresets, getTriggerPresets, TRANSPORT_PRESETS } from '@/domain/plan-presets';
 import type { StepSection } from '@/domain/progress';
+import { AfterFirstPaint } from '@/shared/components/AfterFirstPaint';
 import { Banner } from '@/shared/components/Banner';
 import { NOTICES } from '@/shared/generated/reference';
 
@@ -16,7 +17,7 @@ import { QuestionSection } from '../components/Question';
 import { StepFrame } from '../components/StepFrame';
 import { useAnswer, useDraft } from '../hooks/useDraft';
 
-interface SectionsProps {
+interface DetailSectionsProps {
   onLayout: (section: StepSection, event: LayoutChangeEvent) => void;
 }
 
@@ -24,8 +25,6 @@ export function TriggersStep(): ReactElement {
   const initialSection = useDraft((state) => state.section);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const hasScrolledRef = useRef(false);
-  // The optional sections are below the fold and can hold 90 controls, so they follow the first paint.
-  const showsOptionalSections = useDeferredValue(true, initialSection !== undefined);
 
   function scrollToInitialSection(section: StepSection, event: LayoutChangeEvent): void {
     if (section !== initialSection || hasScrolledRef.current) return;
@@ -39,13 +38,16 @@ export function TriggersStep(): ReactElement {
       description="Decide now, well before the day."
       scrollRef={scrollRef}
     >
-      <RequiredSections onLayout={scrollToInitialSection} />
-      {showsOptionalSections && <OptionalSections onLayout={scrollToInitialSection} />}
+      <LeaveWhenSection />
+      {/* These sections start below the fold and can hold 100 controls. */}
+      <AfterFirstPaint isDisabled={initialSection !== undefined}>
+        <DetailSections onLayout={scrollToInitialSection} />
+      </AfterFirstPaint>
     </StepFrame>
   );
 }
 
-function RequiredSections({ onLayout }: SectionsProps): ReactElement {
+function LeaveWhenSection(): ReactElement {
   const decision = useAnswer((answers) => answers.decision);
   return (
     <>
@@ -70,6 +72,16 @@ function RequiredSections({ onLayout }: SectionsProps): ReactElement {
         />
         <Banner message={NOTICES.checkRating} />
       </QuestionSection>
+    </>
+  );
+}
+
+function DetailSections({ onLayout }: DetailSectionsProps): ReactElement {
+  const scenario = useAnswer((answers) => answers.scenario);
+  const transportDetail =
+    scenario === 'HomeWorkday' ? 'Who is home without a driver?' : 'Your own car, or who drives.';
+  return (
+    <>
       <QuestionSection
         title="Where will you go?"
         detail="Family or friends in a low-risk area, a large town or a shopping centre."
@@ -77,16 +89,6 @@ function RequiredSections({ onLayout }: SectionsProps): ReactElement {
       >
         <DestinationList />
       </QuestionSection>
-    </>
-  );
-}
-
-function OptionalSections({ onLayout }: SectionsProps): ReactElement {
-  const scenario = useAnswer((answers) => answers.scenario);
-  const transportDetail =
-    scenario === 'HomeWorkday' ? 'Who is home without a driver?' : 'Your own car, or who drives.';
-  return (
-    <>
       <QuestionSection
         title="How will everyone leave?"
         detail={`Optional. ${transportDetail}`}
