@@ -28,10 +28,18 @@ describe('sending', () => {
     expect(getEmailField(1)).toHaveDisplayValue('');
   });
 
-  test('a failed send says why, and Retry queues it again', async () => {
+  test('a failed send says why', async () => {
+    await renderSendForm();
+
+    await sendTo('refused@example.com');
+
+    expect(await screen.findByText(/This address was refused/)).toBeOnTheScreen();
+  });
+
+  test('Retry queues a failed send again', async () => {
     const { api } = await renderSendForm();
     await sendTo('refused@example.com');
-    expect(await screen.findByText(/This address was refused/)).toBeOnTheScreen();
+    await screen.findByText('Failed');
     api.setWorkerPaused(true);
 
     await pressButton('Retry sending to refused@example.com');
@@ -108,6 +116,19 @@ describe('sending', () => {
 
     expect(await screen.findByText(/Nothing was sent/)).toBeOnTheScreen();
     expect(getEmailField(1)).toHaveDisplayValue('nan@example.com');
+  });
+
+  test('a storage failure is explained without its technical message', async () => {
+    const { api, database } = await renderSendForm({ isGuest: true });
+    await pressButton('Sign in to send');
+    await completeSignIn(api, SENDER_EMAIL);
+    await pressButton('Not now');
+    await screen.findByText('Sending also saves this plan to your account.');
+    jest.spyOn(database, 'runAsync').mockRejectedValue(new Error('SQLITE_FULL'));
+
+    await sendTo('nan@example.com');
+
+    expect(await screen.findByText(/Nothing was sent/)).toBeOnTheScreen();
   });
 
   test('the sender’s name shows in the preview and is saved to the account', async () => {
@@ -190,11 +211,19 @@ describe('recipients', () => {
     expect(getEmailField(1)).toHaveDisplayValue('nan@example.com');
   });
 
-  test('a contact fills the blank entry, and is not added twice', async () => {
+  test('a contact fills the blank entry', async () => {
     await renderSendForm();
 
     await pressButton('From contacts');
+
     await waitFor(() => expect(getEmailField(1)).toHaveDisplayValue('june.walker@example.com'));
+  });
+
+  test('a contact is not added twice', async () => {
+    await renderSendForm();
+    await pressButton('From contacts');
+    await screen.findByDisplayValue('June Walker');
+
     await pressButton('From contacts');
 
     expect(screen.getAllByDisplayValue('June Walker')).toHaveLength(1);

@@ -7,7 +7,7 @@ import {
   type FamilySend,
   type Recipient,
 } from '@/domain/family-sends';
-import { useHttpClient } from '@/services/api';
+import { ApiError, useHttpClient } from '@/services/api';
 import { createSends, retrySend } from '@/services/api/sends-api';
 import { usePlanCommands, type StoredPlan } from '@/services/plans';
 import { useServices } from '@/services/services-context';
@@ -79,7 +79,9 @@ export function useSendPlan(storedPlan: StoredPlan, sends: FamilySend[]): PlanSe
 
   async function executeCommand(command: SendCommand): Promise<FamilySend[]> {
     if (storedPlan.ownerId === null) await saveGuestPlansToAccount([storedPlan.id]);
-    if (!(await uploadPlan(storedPlan.id))) throw new Error(UPLOAD_FAILED_MESSAGE);
+    if (!(await uploadPlan(storedPlan.id))) {
+      throw new Error(`Cannot send plan ${storedPlan.id}: it has unsynced changes.`);
+    }
     if (command.type === 'retry') return [await retrySend(client, command.sendId)];
     if (command.senderName) await updateAccount({ displayName: command.senderName });
     return sendToRecipients(command.recipients);
@@ -92,7 +94,9 @@ export function useSendPlan(storedPlan: StoredPlan, sends: FamilySend[]): PlanSe
         mergeSends(cachedSends ?? [], changedSends),
       );
     },
-    onError: (error) => showErrorMessage(error.message),
+    // Any failure other than a request's is from saving or uploading the plan.
+    onError: (error) =>
+      showErrorMessage(error instanceof ApiError ? error.message : UPLOAD_FAILED_MESSAGE),
     onSettled: () => void queryClient.invalidateQueries({ queryKey }),
   });
   useResultMessage(data ?? [], sends);
