@@ -27,9 +27,15 @@ function createPlanWithPhones(...phones: string[]) {
   return createReadyPlan({ contacts });
 }
 
+/** Also waits for the sections that mount after the first paint. */
+async function renderGuidance(plan = readyPlan) {
+  await renderPlanAt(ACTION_PATH, plan);
+  await screen.findAllByRole('checkbox');
+}
+
 describe('guidance', () => {
   test('a leave-early plan shows where to go, then what to do, then who to call', async () => {
-    await renderPlanAt(ACTION_PATH);
+    await renderGuidance();
 
     expect(getHeadingTexts()).toEqual([
       'Your plan: leave early',
@@ -56,14 +62,14 @@ describe('guidance', () => {
   });
 
   test('a defend plan that has lost its eligibility shows leave-early guidance', async () => {
-    await renderPlanAt(ACTION_PATH, createDefendPlan({ household: readyPlan.household }));
+    await renderGuidance(createDefendPlan({ household: readyPlan.household }));
 
     expect(getHeadingTexts()[0]).toBe('Leave early');
     expect(screen.queryByText(/defend/i)).not.toBeOnTheScreen();
   });
 
   test.each([readyPlan, createDefendPlan()])('"$name" never calls anything safe', async (plan) => {
-    await renderPlanAt(ACTION_PATH, plan);
+    await renderGuidance(plan);
 
     expect(screen.queryByText(/\bsafe/i)).not.toBeOnTheScreen();
   });

@@ -9,6 +9,7 @@ import { getEffectiveDecision } from '@/domain/eligibility';
 import { getNamedDestinations } from '@/domain/plan';
 import type { TaskTicks } from '@/services/action-mode';
 import type { StoredPlan } from '@/services/plans';
+import { AfterFirstPaint } from '@/shared/components/AfterFirstPaint';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 
@@ -58,32 +59,34 @@ export function PlanGuidance({
       )}
       <OfficialSources storedPlan={storedPlan} />
       {!isDefending && <DestinationCard plan={plan} isPractice={isPractice} />}
-      {checklists.map((checklist) => (
-        <ChecklistSection key={checklist.title} checklist={checklist} ticks={ticks} />
-      ))}
-      {plan.household.notes ? (
-        <>
-          <ActionHeading title="Your notes" />
-          <AppText variant="large">{plan.household.notes}</AppText>
-        </>
-      ) : null}
-      <ContactList contacts={plan.contacts} />
-      {isDefending && (
-        <TextFamilyButton
-          plan={plan}
-          destination={getNamedDestinations(plan).at(0)}
-          isPractice={isPractice}
-        />
-      )}
-      {packingChecklist && <ChecklistSection checklist={packingChecklist} ticks={ticks} />}
-      {decision === 'StayAndDefend' && hasChosenToLeave && (
-        <Button
-          label="Back to the defending checklist"
-          variant="secondary"
-          size="large"
-          onPress={switchGuidance}
-        />
-      )}
+      <AfterFirstPaint>
+        {checklists.map((checklist) => (
+          <ChecklistSection key={checklist.title} checklist={checklist} ticks={ticks} />
+        ))}
+        {plan.household.notes ? (
+          <>
+            <ActionHeading title="Your notes" />
+            <AppText variant="large">{plan.household.notes}</AppText>
+          </>
+        ) : null}
+        <ContactList contacts={plan.contacts} />
+        {isDefending && (
+          <TextFamilyButton
+            plan={plan}
+            destination={getNamedDestinations(plan).at(0)}
+            isPractice={isPractice}
+          />
+        )}
+        {packingChecklist && <ChecklistSection checklist={packingChecklist} ticks={ticks} />}
+        {decision === 'StayAndDefend' && hasChosenToLeave && (
+          <Button
+            label="Back to the defending checklist"
+            variant="secondary"
+            size="large"
+            onPress={switchGuidance}
+          />
+        )}
+      </AfterFirstPaint>
     </>
   );
 }
