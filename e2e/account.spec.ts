@@ -5,19 +5,12 @@ import { expect, type Page } from '@playwright/test';
 import { createDefendPlan, createReadyPlan } from '@/dev/sample-plans';
 
 import { openApp, openWebAccount, setOffline } from './support/app';
+import { clickButton, openTab } from './support/controls';
 import { test } from './support/devices';
 import { createEmailAddress } from './support/inbox';
 import { signIn, signInAndUploadPlans } from './support/sign-in';
 
 const PLAN_NAME = createReadyPlan().name;
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name }).click();
-}
 
 function getPlanCard(page: Page, planName: string) {
   return page.getByRole('button').filter({ has: page.getByText(planName, { exact: true }) });
@@ -39,12 +32,12 @@ async function setUpTwoPhones(page: Page, otherPage: Page) {
 /** Starts and ends on Home. */
 async function renamePlan(page: Page, newName: string) {
   await getPlanCard(page, PLAN_NAME).click();
-  await pressButton(page, 'More actions');
+  await clickButton(page, 'More actions');
   await page.getByRole('dialog').getByRole('button', { name: 'Edit' }).click();
   await page.getByRole('textbox', { name: 'Plan name' }).fill(newName);
-  await pressButton(page, 'Exit');
+  await clickButton(page, 'Exit');
   await page.getByRole('heading', { name: newName }).waitFor();
-  await pressButton(page, 'Back');
+  await clickButton(page, 'Back');
 }
 
 test('acceptance 6: an offline edit syncs to a second device on reconnection', async ({
@@ -83,9 +76,9 @@ test('acceptance 12: a deleted plan disappears from Home on all devices', async 
   await setUpTwoPhones(page, otherPage);
 
   await getPlanCard(page, PLAN_NAME).click();
-  await pressButton(page, 'More actions');
-  await pressButton(page, 'Delete');
-  await pressButton(page, 'Delete plan');
+  await clickButton(page, 'More actions');
+  await clickButton(page, 'Delete');
+  await clickButton(page, 'Delete plan');
 
   for (const phone of [page, otherPage]) {
     await expect(phone.getByRole('heading', { name: 'No plans yet' })).toBeVisible();
@@ -111,8 +104,8 @@ test('edits on two devices are both kept until the user chooses', async ({ page,
   await setOffline(page, false);
   await expect(getPlanCard(page, 'Newer edit')).toBeVisible();
   await getPlanCard(otherPage, 'Older edit (conflict copy)').click();
-  await pressButton(otherPage, /Changed on two devices/);
-  await pressButton(otherPage, 'Keep this one: Conflict copy');
+  await clickButton(otherPage, /Changed on two devices/);
+  await clickButton(otherPage, 'Keep this one: Conflict copy');
 
   await expect(getPlanCard(page, 'Older edit')).toContainText('Synced');
   await expect(getPlanCard(page, 'Newer edit')).toHaveCount(0);
@@ -125,7 +118,7 @@ test('a device that is signed out remotely keeps its plans and asks to sign in',
   await setUpTwoPhones(page, otherPage);
 
   await openTab(page, 'Account');
-  await pressButton(page, /Sign out other devices/);
+  await clickButton(page, /Sign out other devices/);
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out other devices' }).click();
 
   await expect(otherPage.getByRole('button', { name: /Sign in again/ })).toBeVisible();
@@ -136,13 +129,13 @@ test('deleting the account offers each device its local copies', async ({ page, 
   await setUpTwoPhones(page, otherPage);
 
   await openTab(page, 'Account');
-  await pressButton(page, 'Delete account');
+  await clickButton(page, 'Delete account');
   await page.getByRole('switch', { name: /Keep local copies/ }).click();
-  await pressButton(page, 'Delete account');
-  await pressButton(page, 'Delete my account');
-  await pressButton(page, 'Done');
+  await clickButton(page, 'Delete account');
+  await clickButton(page, 'Delete my account');
+  await clickButton(page, 'Done');
   await openTab(page, 'Home');
-  await pressButton(otherPage, 'Keep on this device');
+  await clickButton(otherPage, 'Keep on this device');
   await otherPage.getByRole('dialog').waitFor({ state: 'detached' });
   await otherPage.reload();
 

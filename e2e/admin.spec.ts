@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test as base, type Locator, type Page } from '@playwright/test';
 
-import { ADMIN_URL, fillArticle, fillReminder, pressButton, signInEditor } from './support/admin';
+import { ADMIN_URL, fillArticle, fillReminder, signInEditor } from './support/admin';
 import { openApp } from './support/app';
+import { clickButton, openTab } from './support/controls';
 import { createEmailAddress } from './support/inbox';
 import { expectNoAxeViolations } from './support/screens';
 import { signIn } from './support/sign-in';
@@ -39,12 +40,8 @@ function getPreview(admin: Page): Locator {
 }
 
 async function saveAs(admin: Page, action: 'Publish' | 'Unpublish'): Promise<void> {
-  await pressButton(admin, action);
+  await clickButton(admin, action);
   await expect(admin.getByRole('status')).toContainText(`${action}ed`);
-}
-
-function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name }).click();
 }
 
 function getPushTimes(page: Page, title: string): Promise<string[]> {
@@ -68,11 +65,11 @@ test('the preview follows typing before anything is saved', async ({ admin }) =>
 test('an editor adds and removes sources', async ({ admin }) => {
   const title = createTitle();
   await fillArticle(admin, { title });
-  await pressButton(admin, 'Add a source');
+  await clickButton(admin, 'Add a source');
   await admin.getByLabel('Source name').last().fill('Council');
   await admin.getByLabel('Web address').last().fill('https://example.com/council');
   await admin.getByRole('button', { name: 'Remove source' }).first().click();
-  await pressButton(admin, 'Save draft');
+  await clickButton(admin, 'Save draft');
   await expect(admin.getByRole('status')).toContainText('as a draft');
   await expect(admin.getByLabel('Source name')).toHaveValue('Council');
 });
@@ -96,14 +93,14 @@ test('leaving a form with unsaved text asks first', async ({ admin }) => {
 test('a deleted draft is found by its filter and restored', async ({ admin }) => {
   const title = createTitle();
   await fillArticle(admin, { title });
-  await pressButton(admin, 'Save draft');
+  await clickButton(admin, 'Save draft');
   await admin.getByRole('link', { name: 'Delete' }).click();
-  await pressButton(admin, 'Delete article');
+  await clickButton(admin, 'Delete article');
   await admin.getByRole('searchbox').fill(title);
   await admin.getByLabel('Status').selectOption('Deleted');
-  await pressButton(admin, 'Filter');
+  await clickButton(admin, 'Filter');
   await admin.getByRole('link', { name: title }).click();
-  await pressButton(admin, 'Restore as draft');
+  await clickButton(admin, 'Restore as draft');
   await expect(admin.getByRole('status')).toContainText('as a draft');
 });
 

@@ -5,8 +5,8 @@ import { createEmptyPlan } from '@/domain/plan';
 import { LABELS } from '@/shared/generated/reference';
 
 import { blockApi, openApp } from './support/app';
+import { clickButton } from './support/controls';
 import {
-  clickButton,
   failDatabaseWrites,
   getField,
   getRadio,

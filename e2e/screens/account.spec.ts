@@ -4,6 +4,7 @@ import { createDefendPlan, createLargestPlan, createReadyPlan } from '@/dev/samp
 import { createConflictCopy } from '@/domain/sync/conflict-copy';
 
 import { openApp, openWebAccount, setOffline, type OpenAppOptions } from '../support/app';
+import { clickButton } from '../support/controls';
 import { test } from '../support/screens';
 
 const EMAIL = 'margaret.obrien@example.com';
@@ -20,10 +21,6 @@ function openSignedIn(page: Page, path: string, options: OpenAppOptions = {}) {
   return openAsGuest(page, path, { email: EMAIL, ...options });
 }
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 function refuseRequests(
   page: Page,
   refusal: 'invalid_token' | 'account_deleted' | 'service_unavailable',
@@ -37,19 +34,19 @@ function refuseRequests(
 test('account as a guest', async ({ page, captureScreen }) => {
   await openAsGuest(page, '/account');
   await captureScreen('account-guest', FULL_HEIGHT);
-  await pressButton(page, /Appearance/);
+  await clickButton(page, /Appearance/);
   await captureScreen('account-appearance');
 });
 
 test('account when signed in', async ({ page, captureScreen }) => {
   await openSignedIn(page, '/account');
   await page.getByText('All plans synced').waitFor();
-  await pressButton(page, /Add your name/);
+  await clickButton(page, /Add your name/);
   await captureScreen('account-name');
   await page.getByRole('textbox', { name: 'Name' }).fill('Margaret O’Brien');
-  await pressButton(page, 'Save');
+  await clickButton(page, 'Save');
   await captureScreen('account-signed-in', FULL_HEIGHT);
-  await pressButton(page, /Sign out other devices/);
+  await clickButton(page, /Sign out other devices/);
   await captureScreen('account-sign-out-others');
 });
 
@@ -57,20 +54,20 @@ test('account offline', async ({ page, captureScreen }) => {
   await openSignedIn(page, `/plans/${SOURCE_ID}`, { plans: PLANS.slice(0, 1) });
   await page.getByText('Synced').filter({ visible: true }).last().waitFor();
   await setOffline(page, true);
-  await pressButton(page, 'More actions');
-  await pressButton(page, /Duplicate/);
+  await clickButton(page, 'More actions');
+  await clickButton(page, /Duplicate/);
   await page.getByText('Sync pending').filter({ visible: true }).first().waitFor();
   await page.goto(new URL('/account', page.url()).href);
   await page.getByText('1 plan waiting to sync').waitFor();
   await captureScreen('account-offline');
-  await pressButton(page, 'Sign out');
+  await clickButton(page, 'Sign out');
   await captureScreen('account-sign-out');
 });
 
 test('account when sync fails', async ({ page, captureScreen }) => {
   await openSignedIn(page, '/account');
   await refuseRequests(page, 'service_unavailable');
-  await pressButton(page, /Sync now/);
+  await clickButton(page, /Sync now/);
   await captureScreen('account-sync-failed');
 });
 
@@ -78,7 +75,7 @@ test('expired session', async ({ page, captureScreen }) => {
   await openSignedIn(page, '/account');
   await page.getByText('All plans synced').waitFor();
   await refuseRequests(page, 'invalid_token');
-  await pressButton(page, /Sync now/);
+  await clickButton(page, /Sync now/);
   await captureScreen('account-expired');
   await page.getByRole('tab', { name: 'Home' }).click();
   await captureScreen('home-expired');
@@ -89,10 +86,10 @@ test('sign-in and guest upload', async ({ page, captureScreen }) => {
   await captureScreen('sign-in-email');
   await setOffline(page, true);
   await page.getByRole('textbox', { name: 'Email address' }).fill(EMAIL);
-  await pressButton(page, 'Email me a code');
+  await clickButton(page, 'Email me a code');
   await captureScreen('sign-in-offline');
   await setOffline(page, false);
-  await pressButton(page, 'Email me a code');
+  await clickButton(page, 'Email me a code');
   await captureScreen('sign-in-code');
   const codeField = page.getByRole('textbox', { name: '8-digit code' });
   await codeField.fill('1234 5678');
@@ -101,8 +98,8 @@ test('sign-in and guest upload', async ({ page, captureScreen }) => {
     await page.evaluate((to) => window.saltbushPreview.api!.getSignInCode(to), EMAIL),
   );
   await captureScreen('guest-upload-offer');
-  await pressButton(page, 'Not now');
-  await pressButton(page, /^100% Home on a workday/);
+  await clickButton(page, 'Not now');
+  await clickButton(page, /^100% Home on a workday/);
   await captureScreen('plan-on-this-phone-only');
 });
 
@@ -110,14 +107,14 @@ test('account deletion', async ({ page, captureScreen }) => {
   await openSignedIn(page, '/account/delete');
   await captureScreen('delete-account', FULL_HEIGHT);
   await setOffline(page, true);
-  await pressButton(page, 'Delete account');
+  await clickButton(page, 'Delete account');
   await captureScreen('delete-account-confirmation');
-  await pressButton(page, 'Delete my account');
+  await clickButton(page, 'Delete my account');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await captureScreen('delete-account-failed');
   await setOffline(page, false);
-  await pressButton(page, 'Delete account');
-  await pressButton(page, 'Delete my account');
+  await clickButton(page, 'Delete account');
+  await clickButton(page, 'Delete my account');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
   await captureScreen('delete-account-done');
 });
@@ -137,7 +134,7 @@ test('account deleted on another device', async ({ page, captureScreen }) => {
   await openSignedIn(page, '/account');
   await page.getByText('All plans synced').waitFor();
   await refuseRequests(page, 'account_deleted');
-  await pressButton(page, /Sync now/);
+  await clickButton(page, /Sync now/);
   await captureScreen('keep-copies-offer');
 });
 
@@ -148,9 +145,9 @@ test('conflict', async ({ page, captureScreen }) => {
   const copy = { id: COPY_ID, plan: createConflictCopy(loser, SOURCE_ID) };
   await openSignedIn(page, '/', { plans: [...PLANS, copy] });
   await captureScreen('home-conflict', FULL_HEIGHT);
-  await pressButton(page, /Two versions to compare/);
+  await clickButton(page, /Two versions to compare/);
   await captureScreen('plan-conflict');
-  await pressButton(page, /Changed on two devices/);
+  await clickButton(page, /Changed on two devices/);
   await captureScreen('conflict-review', FULL_HEIGHT);
 });
 
@@ -170,6 +167,6 @@ test('web account on a desktop', async ({ page, captureScreen }) => {
   await page.setViewportSize({ width: 1280, height: 800 });
   await openWebAccount(page, { path: '/account' });
   await captureScreen('web-account-desktop');
-  await pressButton(page, 'Sign in or sign up');
+  await clickButton(page, 'Sign in or sign up');
   await captureScreen('web-sign-in-desktop');
 });

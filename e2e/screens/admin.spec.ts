@@ -4,11 +4,11 @@ import {
   ADMIN_URL,
   fillArticle,
   fillReminder,
-  pressButton,
   requestEditorCode,
   signInEditor,
   submitEditorCode,
 } from '../support/admin';
+import { clickButton } from '../support/controls';
 import { test } from '../support/screens';
 
 const DESKTOP_WIDTH = 1280;
@@ -65,7 +65,7 @@ adminTest('admin article form', async ({ page, capturePage }) => {
   await capturePage('delete');
   await page.goto(`${ADMIN_URL}/articles/new`);
   await page.getByLabel('Web address').fill('cfa');
-  await pressButton(page, 'Publish');
+  await clickButton(page, 'Publish');
   await capturePage('article-errors');
 });
 
@@ -73,24 +73,24 @@ adminTest('admin reminder form', async ({ page, capturePage }) => {
   await signInEditor(page);
   const reminder = { title: 'Test the pump', regionName: 'Victoria', dueDate: '2027-10-03' };
   await fillReminder(page, { ...reminder, pushTime: '02:30' });
-  await pressButton(page, 'Save draft');
+  await clickButton(page, 'Save draft');
   await capturePage('reminder-errors');
   await page.getByLabel('Notification time').fill('09:00');
-  await pressButton(page, 'Save draft');
+  await clickButton(page, 'Save draft');
   await capturePage('reminder');
 });
 
 adminTest('admin conflict and expired session', async ({ page, context, capturePage }) => {
   await signInEditor(page);
   await fillArticle(page, { title: 'Check your hoses' });
-  await pressButton(page, 'Save draft');
+  await clickButton(page, 'Save draft');
   const otherPage = await context.newPage();
   await otherPage.goto(page.url());
   await otherPage.getByLabel('Title').fill('Check your hoses and fittings');
-  await pressButton(otherPage, 'Save draft');
-  await pressButton(page, 'Save draft');
+  await clickButton(otherPage, 'Save draft');
+  await clickButton(page, 'Save draft');
   await capturePage('conflict');
   await context.clearCookies();
-  await pressButton(page, 'Save draft');
+  await clickButton(page, 'Save draft');
   await capturePage('signed-out');
 });

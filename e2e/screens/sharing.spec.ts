@@ -6,6 +6,7 @@ import { createDraftPlan, createLargestPlan, createReadyPlan } from '@/dev/sampl
 import { createPlanPdf } from '@/features/sharing/pdf/plan-pdf';
 
 import { openApp, setOffline } from '../support/app';
+import { clickButton } from '../support/controls';
 import { createEmailAddress, getEmails } from '../support/inbox';
 import { expectNoAxeViolations, test } from '../support/screens';
 import { createPlanMailer, DOCUMENT_PLANS, fillRecipients } from '../support/sharing';
@@ -25,10 +26,6 @@ async function openPlan(
     plans: [{ id, plan }],
     email,
   });
-}
-
-function clickButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
 }
 
 test('send to family as a guest', async ({ page, captureScreen }) => {

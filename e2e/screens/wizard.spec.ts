@@ -7,14 +7,9 @@ import {
 import { createEmptyPlan } from '@/domain/plan';
 
 import { blockApi, openApp } from '../support/app';
+import { clickButton } from '../support/controls';
 import { test } from '../support/screens';
-import {
-  clickButton,
-  failDatabaseWrites,
-  getField,
-  openWizard,
-  WIZARD_PLAN_ID,
-} from '../support/wizard';
+import { failDatabaseWrites, getField, openWizard, WIZARD_PLAN_ID } from '../support/wizard';
 
 const FULL_HEIGHT = { isFullHeight: true };
 

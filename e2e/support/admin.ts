@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { runFlask } from '@/dev/scripts/server-commands';
 
+import { clickButton } from './controls';
 import { API_URL, getServerEnvironment } from './environment';
 import { createEmailAddress, receiveSignInCode } from './inbox';
 
@@ -13,21 +14,17 @@ export async function requestEditorCode(page: Page): Promise<string> {
   runFlask(['editors', 'grant', email], getServerEnvironment());
   await page.goto(ADMIN_URL);
   await page.getByLabel('Email').fill(email);
-  return receiveSignInCode(email, () => pressButton(page, 'Email me a code'));
+  return receiveSignInCode(email, () => clickButton(page, 'Email me a code'));
 }
 
 export async function submitEditorCode(page: Page, code: string): Promise<void> {
   await page.getByLabel('8-digit code').fill(code);
-  await pressButton(page, 'Sign in');
+  await clickButton(page, 'Sign in');
 }
 
 export async function signInEditor(page: Page): Promise<void> {
   await submitEditorCode(page, await requestEditorCode(page));
   await expect(page.getByRole('heading', { name: 'Articles', exact: true })).toBeVisible();
-}
-
-export function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 /** Opens the new-article form and fills every required field. */

@@ -19,10 +19,6 @@ export function getRadio(page: Page, name: string): Locator {
   return page.getByRole('radio', { name });
 }
 
-export function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 /** Makes every later write to SQLite fail, as on a full disk. */
 export function failDatabaseWrites(page: Page): Promise<void> {
   return page.evaluate(async () => {
