@@ -43,8 +43,11 @@ export default defineConfig<ScreenOptions>({
     ...Object.entries(SCREEN_VARIANTS).map(([variant, use]) => ({
       name: `screens-${variant}`,
       testDir: 'e2e/screens',
+      testIgnore: 'documents.spec.ts',
       use,
     })),
+    // The email and the PDF have one appearance.
+    { name: 'screens-documents', testDir: 'e2e/screens', testMatch: 'documents.spec.ts' },
     {
       name: 'benchmarks',
       testDir: 'benchmarks',

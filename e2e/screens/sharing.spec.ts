@@ -1,15 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { createDraftPlan, createLargestPlan, createReadyPlan } from '@/dev/sample-plans';
-import { createPlanPdf } from '@/features/sharing/pdf/plan-pdf';
 
 import { openApp, setOffline } from '../support/app';
 import { clickButton } from '../support/controls';
-import { createEmailAddress, getEmails } from '../support/inbox';
-import { expectNoAxeViolations, test } from '../support/screens';
-import { createPlanMailer, DOCUMENT_PLANS, fillRecipients } from '../support/sharing';
+import { test } from '../support/screens';
+import { fillRecipients } from '../support/sharing';
 
 const FULL_HEIGHT = { isFullHeight: true };
 
@@ -105,20 +103,3 @@ test('shared status card', async ({ page }, { project }) => {
   const variant = project.name.replace('screens-', '');
   await (await downloadEvent).saveAs(`screenshots/${variant}/shared-status-card.png`);
 });
-
-for (const [name, plan] of Object.entries(DOCUMENT_PLANS)) {
-  test(`email and PDF: ${name}`, async ({ page, request }, { project }) => {
-    test.skip(project.name !== 'screens-light', 'Both documents have one appearance.');
-    const address = createEmailAddress('nan');
-    const sendPlan = await createPlanMailer(request, plan);
-    await sendPlan([address]);
-    await expect.poll(() => getEmails(address)).toHaveLength(1);
-
-    await page.setContent((await getEmails(address))[0]!.html);
-    await page.screenshot({ path: `screenshots/documents/email-${name}.png`, fullPage: true });
-    await expectNoAxeViolations(page);
-
-    await page.setContent(createPlanPdf(plan, 'VIC').html);
-    await page.pdf({ path: `screenshots/documents/plan-${name}.pdf`, preferCSSPageSize: true });
-  });
-}

@@ -9,6 +9,7 @@ import { Mark } from '@/shared/components/artwork/Mark';
 import { Button } from '@/shared/components/Button';
 import { Screen } from '@/shared/components/Screen';
 import { RADII, SPACING } from '@/shared/constants/layout';
+import { useIsLargeText } from '@/shared/hooks/useTextStyle';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
 
 interface IntroCard {
@@ -35,13 +36,19 @@ const CARDS = [
   },
 ] as const satisfies IntroCard[];
 
-const ARTWORK_HEIGHT_FRACTION = 0.46;
+/** The artwork takes the height that the text and the footer leave, within these bounds. */
+const TEXT_AND_FOOTER_HEIGHT = 456;
+const MIN_ARTWORK_HEIGHT = 180;
+const MAX_ARTWORK_HEIGHT = 440;
 
 export function IntroStage({ onDone }: { onDone: () => void }): ReactElement {
   const styles = useStyles();
   const { height: windowHeight } = useWindowDimensions();
   const [cardIndex, setCardIndex] = useState(0);
+  const isLargeText = useIsLargeText();
   const card = CARDS[cardIndex] ?? CARDS[0];
+  const freeHeight = isLargeText ? 0 : windowHeight - TEXT_AND_FOOTER_HEIGHT;
+  const artworkHeight = Math.min(Math.max(freeHeight, MIN_ARTWORK_HEIGHT), MAX_ARTWORK_HEIGHT);
 
   function showNextCard(): void {
     if (cardIndex === CARDS.length - 1) onDone();
@@ -58,16 +65,7 @@ export function IntroStage({ onDone }: { onDone: () => void }): ReactElement {
 
   const footer = (
     <View style={styles.footer}>
-      <View
-        accessible
-        role="img"
-        aria-label={`Page ${cardIndex + 1} of ${CARDS.length}`}
-        style={styles.dots}
-      >
-        {CARDS.map(({ scene }) => (
-          <View key={scene} style={[styles.dot, scene === card.scene && styles.currentDot]} />
-        ))}
-      </View>
+      {!isLargeText && <PageDots currentIndex={cardIndex} />}
       <Button label="Skip" variant="text" size="small" onPress={onDone} />
       <Button label="Next" trailingIcon="arrow-right" onPress={showNextCard} />
     </View>
@@ -77,10 +75,7 @@ export function IntroStage({ onDone }: { onDone: () => void }): ReactElement {
     <Screen isUnderStatusBar footer={footer}>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false} aria-live="polite" style={styles.card}>
-          <Landscape
-            scene={card.scene}
-            style={[styles.artwork, { height: windowHeight * ARTWORK_HEIGHT_FRACTION }]}
-          />
+          <Landscape scene={card.scene} style={[styles.artwork, { height: artworkHeight }]} />
           <View style={styles.brand}>
             <Mark />
             <AppText variant="heading">Saltbush</AppText>
@@ -98,11 +93,28 @@ export function IntroStage({ onDone }: { onDone: () => void }): ReactElement {
   );
 }
 
+function PageDots({ currentIndex }: { currentIndex: number }): ReactElement {
+  const styles = useStyles();
+  const label = `Page ${currentIndex + 1} of ${CARDS.length}`;
+  return (
+    <View accessible role="img" aria-label={label} style={styles.dots}>
+      {CARDS.map(({ scene }, index) => (
+        <View key={scene} style={[styles.dot, index === currentIndex && styles.currentDot]} />
+      ))}
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.md },
   artwork: { marginHorizontal: -SPACING.gutter, marginTop: -SPACING.xs, marginBottom: -SPACING.md },
   brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
   dots: { flexGrow: 1, flexDirection: 'row', gap: SPACING.xs },
   dot: { width: 6, height: 6, borderRadius: RADII.pill, backgroundColor: colors.controlBorder },
   currentDot: { width: 24, backgroundColor: colors.accent },
