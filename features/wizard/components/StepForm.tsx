@@ -15,8 +15,11 @@ interface StepFormProps {
   children: ReactNode;
 }
 
-/** Every Formik update re-renders every field, so it waits for a pause in typing. */
-const VALIDATION_DEBOUNCE_MS = 200;
+/**
+ * Every Formik update re-renders every field, so it waits for a pause in typing. Keystrokes on a
+ * phone are about 300 ms apart, and a shorter delay would run between them.
+ */
+const VALIDATION_DEBOUNCE_MS = 500;
 
 /**
  * The open step's form: Formik validates it, tracks touched fields and submits it on Next.
