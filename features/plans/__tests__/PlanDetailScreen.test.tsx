@@ -4,6 +4,7 @@ import { createDefendPlan, createDraftPlan, createReadyPlan } from '@/dev/sample
 import type { Plan } from '@/domain/plan';
 import { NOTICES } from '@/shared/generated/reference';
 import { launchApp, renderApp } from '@/test/render-app';
+import { pressButton } from '@/test/user-actions';
 
 const PLAN_ID = '11111111-1111-4111-8111-111111111111';
 const PLAN_PATH = `/plans/${PLAN_ID}`;
@@ -14,10 +15,6 @@ async function renderPlan(plan: Plan = readyPlan, otherPlans: { plan: Plan }[] =
   // The lower sections mount after the first paint.
   await screen.findByRole('heading', { name: 'Name and scenario' });
   return phone;
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function deletePlan() {

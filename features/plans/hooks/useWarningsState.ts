@@ -1,6 +1,6 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { getRegionState, type AustralianState } from '@/domain/regions';
+import { getWarningsState, type AustralianState } from '@/domain/regions';
 import type { StoredPlan } from '@/services/plans';
 import { useSettings } from '@/services/settings';
 
@@ -26,7 +26,7 @@ export function useWarningsState(storedPlan: StoredPlan | undefined): WarningsSt
   const selectedState = plan?.scenario === 'Travelling' ? travelState : undefined;
 
   return {
-    state: selectedState ?? plan?.property.state ?? (region && getRegionState(region)),
+    state: getWarningsState(selectedState ?? plan?.property.state, region),
     selectTravelState: (state) => void queryClient.setQueryData(queryKey, state),
   };
 }

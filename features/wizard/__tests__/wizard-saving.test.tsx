@@ -1,8 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, BackHandler, Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { createDraftPlan, createReadyPlan } from '@/dev/sample-plans';
 import { openDataLayer } from '@/services/data-layer';
+import { mockBackButton } from '@/test/back-button';
 import { createTestPhone, launchApp, renderApp, type TestPhone } from '@/test/render-app';
 
 import {
@@ -106,11 +107,7 @@ describe('leaving', () => {
 
   if (Platform.OS === 'android') {
     it('goes back one step on the hardware back button, then exits', async () => {
-      const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
-      const pressBack = () =>
-        act(async () =>
-          addEventListener.mock.calls.findLast(([, listener]) => listener({} as never)),
-        );
+      const pressBack = mockBackButton();
       await renderWizard(createDraftPlan(), 3);
       await pressControl('button', 'Next');
       await pressBack();

@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { BackHandler, Platform } from 'react-native';
+import { useAndroidBack } from '@/shared/hooks/useAndroidBack';
 
 import { parseStep } from '../step-outline';
 import { useDraftStore } from './useDraft';
@@ -8,15 +7,11 @@ import { useDraftStore } from './useDraft';
 export function useAndroidStepBack(): void {
   const store = useDraftStore();
 
-  useFocusEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      const { step, actions } = store.getState();
-      const previousStep = parseStep(step - 1);
-      if (previousStep === undefined || step <= store.getInitialState().step) return false;
-      actions.openStep(previousStep);
-      return true;
-    });
-    return () => subscription.remove();
+  useAndroidBack(() => {
+    const { step, actions } = store.getState();
+    const previousStep = parseStep(step - 1);
+    if (previousStep === undefined || step <= store.getInitialState().step) return false;
+    actions.openStep(previousStep);
+    return true;
   });
 }
