@@ -44,3 +44,8 @@ export function hasUserInput(answers: PlanAnswers, region: Region | null): boole
   const emptyAnswers = getAnswers(createEmptyPlan(new Date(0)));
   return !isEqual(applyDefaults(normaliseAnswers(answers)), applyDefaults(emptyAnswers));
 }
+
+/** True when `answers` holds at most the defaults of some region. */
+export function areAnswersBlank(answers: PlanAnswers): boolean {
+  return !hasUserInput({ ...answers, property: { ...answers.property, state: null } }, null);
+}

@@ -70,6 +70,16 @@ test('a deleted plan moves from usePlan to useDeletedPlans', async () => {
   expect(result.current.value).toMatchObject([undefined, [{ id: planId }]]);
 });
 
+test('a deleted plan with no answers is not offered for restoring', async () => {
+  const { phone } = await createSyncedPair();
+  const planId = await phone.createPlan('');
+  const { result } = await renderDataHook(phone, useDeletedPlans);
+
+  await runAction(() => result.current.deletePlan(planId));
+
+  expect(result.current.value).toEqual([]);
+});
+
 test('an edit and its sync do not re-render the reader of another plan', async () => {
   const { phone, planId } = await createSyncedPair();
   const otherId = await phone.createPlan('Farm');

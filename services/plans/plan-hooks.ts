@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { compareDesc } from 'date-fns/compareDesc';
 
+import { areAnswersBlank } from '@/domain/step-defaults';
 import { getNewPlanOwner, isAtPlanLimit } from '@/domain/sync/row-selection';
 
 import { useDataLayer, useLocalState } from '../data-layer-context';
@@ -30,9 +31,10 @@ function selectLivePlans(plans: StoredPlan[]): StoredPlan[] {
   return plans.filter(({ deletedAt }) => deletedAt === null);
 }
 
+/** The wizard deletes a new plan that the user has emptied, and there is nothing to restore. */
 function selectDeletedPlans(plans: StoredPlan[]): StoredPlan[] {
   return plans
-    .filter(({ deletedAt }) => deletedAt !== null)
+    .filter(({ deletedAt, plan }) => deletedAt !== null && !areAnswersBlank(plan))
     .sort((first, second) => compareDesc(first.deletedAt ?? 0, second.deletedAt ?? 0));
 }
 
