@@ -5,9 +5,12 @@ import { defineConfig } from '@playwright/test';
 import { API_URL } from './e2e/support/environment';
 import type { ScreenOptions } from './e2e/support/screens';
 
+/** The headless shell comes first, because it has no browser window to start for each page. */
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 function findChromium(): string {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
-  const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
+  const command = CHROMIUM_NAMES.map((name) => `command -v ${name}`).join(' || ');
   try {
     return execSync(command, { encoding: 'utf8' }).trim();
   } catch {
