@@ -62,7 +62,11 @@ function MessageCard({ message }: { message: AppMessage }): ReactElement {
           </AppText>
         </PressableFade>
       ) : (
-        <PressableFade aria-label="Dismiss" onPress={() => hideMessage()} style={styles.action}>
+        <PressableFade
+          aria-label="Close message"
+          onPress={() => hideMessage()}
+          style={styles.action}
+        >
           <Icon name="x" color="background" />
         </PressableFade>
       )}
