@@ -35,7 +35,17 @@ const importZones = [
 ].flatMap((zone) => [zone.target].flat().map((target) => ({ ...zone, target })));
 
 module.exports = defineConfig([
-  { ignores: ['**/dist', '**/.expo', 'android', 'ios', 'server', 'shared/generated', 'test-results'] },
+  {
+    ignores: [
+      '**/dist',
+      '**/.expo',
+      'android',
+      'ios',
+      'server',
+      'shared/generated',
+      'test-results',
+    ],
+  },
   expoConfig,
   {
     rules: {
