@@ -67,6 +67,16 @@ test('the browser’s Back button returns to the previous screen', async ({ page
   await expect(page.getByRole('heading', { name: 'Account', exact: true })).toBeVisible();
 });
 
+test('the Tab key reaches an open sheet, not the page behind it', async ({ page }) => {
+  await openWebAccount(page, { path: '/account' });
+  await page.getByRole('button', { name: /^Region/ }).press('Enter');
+  await page.getByRole('dialog').waitFor();
+
+  await page.keyboard.press('Tab');
+
+  await expect(page.getByRole('dialog').getByRole('button', { name: 'Close' })).toBeFocused();
+});
+
 test('the privacy page opens on a first visit', async ({ page }) => {
   await openWebAccount(page, { path: '/privacy', isOnboarded: false });
 

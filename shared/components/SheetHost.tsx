@@ -9,10 +9,12 @@ const SetOpenSheetCountContext = createContext<(update: (count: number) => numbe
 /** Draws sheets over `children`, and hides `children` from screen readers while one is open. */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const [openSheetCount, setOpenSheetCount] = useState(0);
+  // `inert` keeps the keyboard's focus out. React Native's types lack it, hence the spread.
+  const coveredProps = openSheetCount > 0 && { 'aria-hidden': true, inert: true };
   return (
     <SetOpenSheetCountContext value={setOpenSheetCount}>
       <BottomSheetModalProvider>
-        <View aria-hidden={openSheetCount > 0} collapsable={false} style={styles.content}>
+        <View {...coveredProps} collapsable={false} style={styles.content}>
           {children}
         </View>
       </BottomSheetModalProvider>
