@@ -16,3 +16,8 @@ export function formatCount(count: number, singular: string, plural = `${singula
 export function removeInvisibleMarks(text: string): string {
   return text.replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g, '');
 }
+
+/** Replaces spaces with no-break spaces, so that a phone number stays on one line. */
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}

@@ -11,6 +11,7 @@ import { MIN_TARGET_SIZE, RADII, SPACING } from '@/shared/constants/layout';
 import { STATES } from '@/shared/generated/reference';
 import { useIsLargeText } from '@/shared/hooks/useTextStyle';
 import { createThemedStyles } from '@/shared/hooks/useTheme';
+import { preventWrapping } from '@/shared/utils/text';
 
 interface SourceRowProps {
   icon: IconName;
@@ -72,7 +73,7 @@ export function OfficialSources({
         {line && (
           <SourceRow
             icon="phone"
-            text={`Information: ${line.phone}`}
+            text={`Information: ${preventWrapping(line.phone)}`}
             aria-label={`Information: ${line.phone}. Call ${line.name}`}
             onPress={() => callNumber(line.phone)}
           />

@@ -41,7 +41,7 @@ export function ShelterScreen({ route }: RootScreenProps<'Shelter'>): ReactEleme
         If fire is close
       </AppText>
       <PromptCard icon="phone" onPress={() => callNumber(NOTICES.emergencyNumber)}>
-        <AppText variant="title">In danger? Call {NOTICES.emergencyNumber}</AppText>
+        <AppText variant="title">In danger? Call&nbsp;{NOTICES.emergencyNumber}</AppText>
         <AppText variant="lead">Texts can’t reach {NOTICES.emergencyNumber}.</AppText>
       </PromptCard>
       {storedPlan && plan?.trigger.backupShelter ? (
